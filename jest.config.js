@@ -1,0 +1,31 @@
+const ADAPTER_TESTS = '<rootDir>/src/devices/';
+const BROWSER_TESTS = '<rootDir>/test/browser/';
+
+function phoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx', `${ADAPTER_TESTS}**/*.test.ts`],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
+  };
+}
+
+module.exports = {
+  // A cold Babel cache costs the first screen test about a minute.
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', ADAPTER_TESTS, BROWSER_TESTS],
+    },
+    phoneProject('ios'),
+    phoneProject('android'),
+    { displayName: 'browser', testMatch: [`${BROWSER_TESTS}*.test.ts`] },
+  ],
+};
