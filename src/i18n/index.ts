@@ -1,0 +1,23 @@
+import { createInstance } from 'i18next';
+import system from './en/system.json';
+
+const translation = { system };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation } },
+  // A background launch needs its words at once, and Android's timers may be frozen.
+  initAsync: false,
+  interpolation: { escapeValue: false },
+  showSupportNotice: false,
+});
+
+export const t = i18n.t;
