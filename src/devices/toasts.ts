@@ -1,0 +1,6 @@
+import Toast from 'react-native-toast-message';
+import type { Toasts } from '../types/devices';
+
+export const toasts: Toasts = {
+  show: (tone, message) => Toast.show({ type: tone, text1: message }),
+};
