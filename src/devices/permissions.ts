@@ -1,0 +1,83 @@
+import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+import type { Permissions } from '../types/devices';
+import type { Grant, PermissionStatus } from '../types/permissions';
+import {
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  IOSNotificationSetting,
+  notifee,
+  type NotificationSettings,
+} from './notificationLibrary';
+import { openSettingsPage } from './settingsPages';
+
+const ANDROID_13 = 33;
+
+const GRANTS: Record<Location.PermissionStatus, Grant> = {
+  granted: 'granted',
+  undetermined: 'unasked',
+  denied: 'denied',
+};
+
+// From Android 13, notifications that were never asked for read the same as refused ones. They
+// count as unasked until this launch has asked.
+let androidHasYetToAsk = Platform.OS === 'android' && Platform.Version >= ANDROID_13;
+
+function grantIf(allowed: boolean): Grant {
+  return allowed ? 'granted' : 'denied';
+}
+
+async function readLocation(): Promise<PermissionStatus['location']> {
+  // First, because iOS reports every app as denied while location is switched off.
+  if (!(await Location.hasServicesEnabledAsync())) return 'switchedOff';
+
+  const { status, granted, ios, android } = await Location.getForegroundPermissionsAsync();
+  const isPrecise = ios?.accuracy === 'full' || android?.accuracy === 'fine';
+  return granted && !isPrecise ? 'approximate' : GRANTS[status];
+}
+
+async function readBackgroundLocation(): Promise<Grant> {
+  const { status } = await Location.getBackgroundPermissionsAsync();
+  return GRANTS[status];
+}
+
+function notificationsGrant({ authorizationStatus, ios }: NotificationSettings): Grant {
+  if (authorizationStatus === AuthorizationStatus.AUTHORIZED) {
+    // An iPhone can allow notifications with their sound off, and those ring no bell.
+    return grantIf(ios.sound === IOSNotificationSetting.ENABLED);
+  }
+  const isUnasked = authorizationStatus === AuthorizationStatus.NOT_DETERMINED;
+  return isUnasked || androidHasYetToAsk ? 'unasked' : 'denied';
+}
+
+export const permissions: Permissions = {
+  async read() {
+    const isAndroid = Platform.OS === 'android';
+    const settings = await notifee.getNotificationSettings();
+    const alarmsAreExact = settings.android.alarm === AndroidNotificationSetting.ENABLED;
+    return {
+      location: await readLocation(),
+      backgroundLocation: await readBackgroundLocation(),
+      notifications: notificationsGrant(settings),
+      exactAlarms: isAndroid ? grantIf(alarmsAreExact) : null,
+      unrestrictedBattery: isAndroid
+        ? grantIf(!(await notifee.isBatteryOptimizationEnabled()))
+        : null,
+    };
+  },
+
+  async request() {
+    await Location.requestForegroundPermissionsAsync();
+
+    await notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false });
+    androidHasYetToAsk = false;
+
+    // Last, and not after a refusal: from Android 11 this question leaves the app for Settings,
+    // and a runner who never answers it must already have all that a race needs.
+    if ((await readLocation()) === 'granted' && (await readBackgroundLocation()) === 'unasked') {
+      await Location.requestBackgroundPermissionsAsync();
+    }
+  },
+
+  openSettings: openSettingsPage,
+};
