@@ -1,0 +1,109 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = 'app.loneyard';
+const DARK_BACKGROUND = '#050505';
+const LIGHT_BACKGROUND = '#FAFAFA';
+
+/** The system plays these with the app dead, so they go into the native projects too. */
+const NOTIFICATION_SOUNDS = [
+  './assets/sounds/three_whistles.wav',
+  './assets/sounds/two_whistles.wav',
+  './assets/sounds/one_whistle.wav',
+  './assets/sounds/pips.wav',
+  './assets/sounds/cowbell.wav',
+  './assets/sounds/tracking_stopped.wav',
+];
+
+/** Optional. Without it, Android draws a route with no map beneath. */
+const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY as string | undefined;
+
+const config: ExpoConfig = {
+  name: 'Loneyard',
+  slug: 'loneyard',
+  scheme: 'loneyard',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: { UIBackgroundModes: ['audio'] },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
+      backgroundColor: DARK_BACKGROUND,
+    },
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      // Fixes arrive as persisted jobs. Without this, the first one crashes the app.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.VIBRATE',
+      'android.permission.WAKE_LOCK',
+    ],
+    blockedPermissions: [
+      // From Expo's template and expo-file-system.
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // From notifee.
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
+    ],
+  },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Loneyard uses your precise location during a race to measure each yard. Your route stays on this phone unless you export it.',
+        locationAlwaysAndWhenInUsePermission:
+          'With "Always", Loneyard can go on measuring your yard if iOS closes the app in the middle of a race. It never uses your location between races.',
+        // Only iOS 10 and earlier read this text.
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        // On Android this adds only a service and a permission for lock-screen media controls.
+        // Cues play under the location service there, and iOS has its audio mode above.
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/images/splash-dark.png', backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
+    '@react-native-vector-icons/ionicons',
+    ['./plugins/withIosNotificationSounds', { sounds: NOTIFICATION_SOUNDS }],
+    [
+      './plugins/withAndroidNotificationResources',
+      { sounds: NOTIFICATION_SOUNDS, icon: './assets/images/notification-icon.png' },
+    ],
+    './plugins/withNotifeeRepository',
+    './plugins/withoutBackgroundFetch',
+  ],
+  extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
+};
+
+export default config;
