@@ -1,7 +1,13 @@
 import { createInstance } from 'i18next';
+import common from './en/common.json';
+import cues from './en/cues.json';
+import format from './en/format.json';
+import home from './en/home.json';
+import permissions from './en/permissions.json';
+import race from './en/race.json';
 import system from './en/system.json';
 
-const translation = { system };
+const translation = { common, cues, format, home, permissions, race, system };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

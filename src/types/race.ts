@@ -62,3 +62,6 @@ export interface TrackPoint extends Fix {
   sequence: number;
   accepted: boolean;
 }
+
+/** What a map or an export needs of an accepted point. */
+export type RoutePoint = Pick<TrackPoint, 't' | 'lat' | 'lon' | 'altitudeM'>;

@@ -1,0 +1,15 @@
+import type { EpochMs, Format } from '../types/race';
+import { speedMps } from './distance/pace';
+import { activeYard, metresToGo, type LiveRace } from './liveRace';
+
+/** The rest that the current pace earns. Negative if it misses the cutoff; null with no pace. */
+export function expectedRestMs(live: LiveRace, now: EpochMs): number | null {
+  const yard = activeYard(live);
+  const currentMps = speedMps(live.odometer, now);
+  if (!yard || currentMps === null) return null;
+  return yard.cutoffAt - now - (metresToGo(live.race, yard) / currentMps) * 1000;
+}
+
+export function slowestSpeedMps(format: Pick<Format, 'yardDistanceM' | 'intervalSec'>): number {
+  return format.yardDistanceM / format.intervalSec;
+}

@@ -1,0 +1,33 @@
+import type { EpochMs, Race, Run, Yard } from '../types/race';
+
+/** From the first bell, rests included. */
+export function elapsedMs(race: Race, now: EpochMs): number {
+  return Math.max(0, now - race.firstBellAt);
+}
+
+export function totalTimeMs(run: Run): number {
+  return elapsedMs(run, run.endedAt);
+}
+
+export function completedDistanceM(race: Race): number {
+  return race.yardsCompleted * race.formatSnapshot.yardDistanceM;
+}
+
+/** The end of a yard with its rest: the next bell, or the quit. */
+export function yardEndAt(run: Run, yard: Yard): EpochMs {
+  return Math.min(yard.cutoffAt, run.endedAt);
+}
+
+/** When the runner stopped running: at the finish, the cutoff or the quit. */
+export function yardStopAt(run: Run, yard: Yard): EpochMs {
+  return yard.finishedAt ?? yardEndAt(run, yard);
+}
+
+export function yardTimeMs(run: Run, yard: Yard): number {
+  return yardStopAt(run, yard) - yard.startAt;
+}
+
+/** Null for a yard that was not finished. */
+export function yardRestMs(run: Run, yard: Yard): number | null {
+  return yard.finishedAt === null ? null : yardEndAt(run, yard) - yard.finishedAt;
+}

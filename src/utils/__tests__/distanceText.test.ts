@@ -1,0 +1,32 @@
+import { distanceLeftText, distanceText, distanceWithUnit } from '../distanceText';
+import { toGoWords } from '../toGoWords';
+
+test.each([
+  [200, '0.20'],
+  [9994, '9.99'],
+  [9996, '10.0'],
+  [42_195, '42.2'],
+])('%i m reads %s km', (metres, text) => {
+  expect(distanceText(metres, 'km')).toBe(text);
+});
+
+test('24 classic yards read 100.0 mi', () => {
+  expect(distanceWithUnit(24 * 6706, 'mi')).toBe('100.0 mi');
+});
+
+test.each([
+  [0.4, '0.01'],
+  [70, '0.07'],
+  [10_001, '10.1'],
+])('%d m left reads %s km', (metres, text) => {
+  expect(distanceLeftText(metres, 'km')).toBe(text);
+});
+
+test.each([
+  [0.2, 'km', '1 metre to go'],
+  [59.2, 'mi', '60 metres to go'],
+  [1200, 'km', '1.2 kilometres to go'],
+  [1609, 'mi', '1 mile to go'],
+])('%d m left, in %s, is "%s"', (metres, unit, words) => {
+  expect(toGoWords(metres, unit)).toBe(words);
+});

@@ -1,0 +1,43 @@
+import dayjs from 'dayjs';
+import type { EpochMs } from '../types/race';
+import type { Unit } from '../types/settings';
+import { METRES_PER_UNIT } from './distanceText';
+
+/** Stands in for a figure that has no value now. */
+export const DASH = '–';
+
+/** 4:05, or 119:00:00: hours never wrap. */
+export function durationText(ms: number): string {
+  return secondsText(Math.floor(ms / 1000));
+}
+
+/** Rounds up, so that it never reads zero early. */
+export function timeLeftText(ms: number): string {
+  return secondsText(Math.ceil(ms / 1000));
+}
+
+/** The time for one mile or kilometre. */
+export function paceText(speedMps: number | null, unit: Unit): string {
+  return speedMps ? secondsText(Math.round(METRES_PER_UNIT[unit] / speedMps)) : DASH;
+}
+
+export function timeOfDayText(at: EpochMs, uses24HourClock: boolean): string {
+  const seconds = dayjs(at).second() === 0 ? '' : ':ss';
+  return dayjs(at).format(uses24HourClock ? `HH:mm${seconds}` : `h:mm${seconds} A`);
+}
+
+export function dateText(at: EpochMs): string {
+  return dayjs(at).format('D MMM YYYY');
+}
+
+function secondsText(totalSeconds: number): string {
+  const seconds = Math.max(0, totalSeconds);
+  const hours = Math.floor(seconds / 3600);
+  const minutes = Math.floor(seconds / 60) % 60;
+  const lead = hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes;
+  return `${lead}:${twoDigits(seconds % 60)}`;
+}
+
+function twoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
