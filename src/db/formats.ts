@@ -1,0 +1,28 @@
+import type { SqlConnection } from '../types/devices';
+import type { Format } from '../types/race';
+
+export async function saveFormat(sql: SqlConnection, format: Format): Promise<void> {
+  await sql.runAsync(
+    `INSERT OR REPLACE INTO formats (id, name, yard_distance_m, interval_sec, course_type,
+       is_default)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [
+      format.id,
+      format.name,
+      format.yardDistanceM,
+      format.intervalSec,
+      format.courseType,
+      Number(format.isDefault),
+    ],
+  );
+}
+
+export async function loadDefaultFormat(sql: SqlConnection): Promise<Format | null> {
+  const [row] = await sql.getAllAsync<Omit<Format, 'isDefault'>>(
+    `SELECT id, name, yard_distance_m AS yardDistanceM, interval_sec AS intervalSec,
+       course_type AS courseType
+     FROM formats WHERE is_default`,
+    [],
+  );
+  return row ? { ...row, isDefault: true } : null;
+}

@@ -1,0 +1,53 @@
+import type { SqlConnection } from '../types/devices';
+import type { Format, Race, Run } from '../types/race';
+
+type RaceRow<Record extends Race> = Omit<Record, 'formatSnapshot'> & { formatSnapshot: string };
+
+const SELECT_RACES = `
+  SELECT id, format_snapshot AS formatSnapshot, first_bell_at AS firstBellAt, state,
+    ended_at AS endedAt, end_reason AS endReason, yards_completed AS yardsCompleted,
+    total_distance_m AS totalDistanceM, health_saved_at AS healthSavedAt
+  FROM races`;
+
+export async function saveRace(sql: SqlConnection, race: Race): Promise<void> {
+  await sql.runAsync(
+    `INSERT INTO races (id, format_snapshot, first_bell_at, state, ended_at, end_reason,
+       yards_completed, total_distance_m)
+     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8)
+     ON CONFLICT (id) DO UPDATE SET first_bell_at = ?3, state = ?4, ended_at = ?5,
+       end_reason = ?6, yards_completed = ?7, total_distance_m = ?8`,
+    [
+      race.id,
+      JSON.stringify(race.formatSnapshot),
+      race.firstBellAt,
+      race.state,
+      race.endedAt,
+      race.endReason,
+      race.yardsCompleted,
+      race.totalDistanceM,
+    ],
+  );
+}
+
+export async function loadRace(sql: SqlConnection, key: number): Promise<Race | null> {
+  const [row] = await sql.getAllAsync<RaceRow<Race>>(`${SELECT_RACES} WHERE key = ?`, [key]);
+  return row ? withFormat(row) : null;
+}
+
+/** Newest first. */
+export async function loadRuns(sql: SqlConnection): Promise<Run[]> {
+  const rows = await sql.getAllAsync<RaceRow<Run>>(
+    `${SELECT_RACES} WHERE ended_at IS NOT NULL ORDER BY first_bell_at DESC`,
+    [],
+  );
+  return rows.map(withFormat);
+}
+
+/** Deletes its yards and points too. */
+export async function deleteRace(sql: SqlConnection, id: string): Promise<void> {
+  await sql.runAsync('DELETE FROM races WHERE id = ?', [id]);
+}
+
+function withFormat<Record extends Race>(row: RaceRow<Record>) {
+  return { ...row, formatSnapshot: JSON.parse(row.formatSnapshot) as Format };
+}
