@@ -1,0 +1,83 @@
+import { NewerDatabaseError, type Database } from '../db/database';
+import { loadDefaultFormat } from '../db/formats';
+import { loadLiveRace } from '../db/liveRace';
+import { loadRuns } from '../db/races';
+import { loadSettings } from '../db/settings';
+import { isUnderWay } from '../race/liveRace';
+import type { Stores } from '../stores/createStores';
+import type { Devices, SqlConnection } from '../types/devices';
+import type { Fix } from '../types/race';
+import { attempt } from './attempt';
+import type { RaceService } from './raceService';
+import type { SettingsService } from './settingsService';
+import type { TrackingService } from './trackingService';
+
+export interface LaunchService {
+  /** Fills the stores from the database and resumes any race. After a failure it tries again. */
+  restore: () => Promise<void>;
+  /** Gives fixes to the race, also in a process that the system started only to deliver them. */
+  deliver: (fixes: Fix[]) => Promise<void>;
+}
+
+interface Helpers {
+  database: Database;
+  race: RaceService;
+  settings: SettingsService;
+  tracking: TrackingService;
+}
+
+export function createLaunchService(
+  { notifications }: Devices,
+  stores: Stores,
+  { database, race, settings, tracking }: Helpers,
+): LaunchService {
+  const earlyFixes: Fix[] = [];
+  let restoring: Promise<void> | null = null;
+
+  async function open(stored: Awaited<ReturnType<typeof loadAll>>): Promise<void> {
+    if (stored.settings) stores.settings.setState(stored.settings);
+    else settings.change(stores.settings.getState());
+    stores.format.setState({ defaultFormat: stored.defaultFormat });
+    stores.history.setState({ runs: stored.runs });
+
+    const fixes = earlyFixes.splice(0);
+    const resuming = stored.live && race.resume(stored.live, fixes);
+    if (!isUnderWay(stores.race.getState().live)) {
+      tracking.matchRace();
+      void attempt('clear old notifications', notifications.cancelAll);
+    }
+    stores.app.setState({ launch: 'ready' });
+    await resuming;
+  }
+
+  /** Notifications and tracking are left alone: a race may be under way. */
+  function fail(error: unknown): void {
+    console.warn('Could not open the database', error);
+    restoring = null;
+    const isNewer = error instanceof NewerDatabaseError;
+    stores.app.setState({ launch: isNewer ? 'newerDatabase' : 'unreadableDatabase' });
+  }
+
+  function restore(): Promise<void> {
+    restoring ??= database.run(loadAll).then(open).catch(fail);
+    return restoring;
+  }
+
+  return {
+    restore,
+    deliver(fixes) {
+      if (stores.app.getState().launch === 'ready') return race.catchUp(fixes);
+      earlyFixes.push(...fixes);
+      return restore();
+    },
+  };
+}
+
+async function loadAll(sql: SqlConnection) {
+  return {
+    settings: await loadSettings(sql),
+    defaultFormat: await loadDefaultFormat(sql),
+    live: await loadLiveRace(sql),
+    runs: await loadRuns(sql),
+  };
+}

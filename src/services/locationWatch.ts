@@ -1,0 +1,39 @@
+import { t } from '../i18n';
+import { gpsSignal } from '../race/gpsSignal';
+import { isUnderWay } from '../race/liveRace';
+import { locationProblem } from '../race/readiness';
+import type { Stores } from '../stores/createStores';
+import type { Devices } from '../types/devices';
+import { attempt } from './attempt';
+import type { CueService } from './cueService';
+import type { PermissionService } from './permissionService';
+
+const CHECK_EVERY_MS = 15_000;
+
+/** Tells the runner, aloud and on the lock screen, when location is taken away mid-race. */
+export function watchForLostLocation(
+  { clock, notifications }: Devices,
+  stores: Stores,
+  { permissions, cues }: { permissions: PermissionService; cues: CueService },
+): void {
+  let checkedAt = -Infinity;
+
+  // Android sends no word when location is switched off. The fixes just stop.
+  stores.race.subscribe(({ live }) => {
+    const now = clock.now();
+    if (!live || gpsSignal(live, now) !== 'weak' || now - checkedAt < CHECK_EVERY_MS) return;
+    checkedAt = now;
+    void permissions.refresh();
+  });
+
+  stores.permissions.subscribe(({ status }, before) => {
+    const problem = status && locationProblem(status);
+    const isNew = status?.location !== before.status?.location;
+    if (!problem || !isNew || !isUnderWay(stores.race.getState().live)) return;
+
+    const title = t('permissions.cannotTrack');
+    const body = t(`permissions.problem.${problem}`);
+    cues.say(title);
+    void attempt('show a notice', () => notifications.show({ id: 'locationLost', title, body }));
+  });
+}

@@ -1,0 +1,28 @@
+import { CHAIR, fixAt, travel } from '../../dev/standIns/course';
+
+/** A runner on a straight road north, whose phone takes a fix every second. */
+export function createRunner(phone, clock) {
+  let roadM = 0;
+
+  /** The fixes of an even run from now until an instant, both included. */
+  function fixesUntil(endAt, metres, everyMs = 1000) {
+    const startAt = clock.now();
+    const speedMps = metres / ((endAt - startAt) / 1000);
+    const instants = [];
+    for (let t = startAt; t < endAt; t += everyMs) instants.push(t);
+    const fixes = [...instants, endAt].map((t) =>
+      fixAt(t, travel(CHAIR, 0, roadM + (speedMps * (t - startAt)) / 1000), speedMps),
+    );
+    roadM += metres;
+    return fixes;
+  }
+
+  async function runUntil(endAt, metres, everyMs = 1000) {
+    for (const fix of fixesUntil(endAt, metres, everyMs)) {
+      await clock.advanceTo(fix.t);
+      await phone.deliver([fix]);
+    }
+  }
+
+  return { fixesUntil, runUntil, fixHere: (t) => fixAt(t, travel(CHAIR, 0, roadM), 0) };
+}

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { ALL_GRANTED, createStandInPermissions } from '../../dev/standIns/standInPermissions';
+import { createServices, type Services } from '../../src/services/createServices';
+import type { CueKind } from '../../src/types/cues';
+import type { Clock, Devices, SqlConnection } from '../../src/types/devices';
+import type { SettingsPage } from '../../src/types/permissions';
+import type { EpochMs, Fix } from '../../src/types/race';
+import type { Unit } from '../../src/types/settings';
+import { createFakeNotifications } from './fakeNotifications';
+import { createFakeProcess, type FakeProcess } from './fakeProcess';
+import { settle } from './virtualClock';
+
+export interface HeardCue {
+  at: EpochMs;
+  kind: CueKind;
+  by: 'audio' | 'notification';
+}
+
+interface PhoneOptions {
+  clock: Pick<Clock, 'now' | 'wakeAt'>;
+  sql: SqlConnection;
+  platform?: 'ios' | 'android';
+  utcOffsetMs?: Clock['utcOffsetMs'];
+  regionUnit?: Unit;
+}
+
+interface LaunchOptions {
+  inForeground?: boolean;
+  /** Replaces some devices for this launch. */
+  devices?: Partial<Devices>;
+}
+
+export interface RunningApp {
+  services: Services;
+  devices: Devices;
+  process: FakeProcess;
+}
+
+export type FakePhone = ReturnType<typeof createFakePhone>;
+
+/** A phone of recording fakes. Its database and booked notifications outlive the app. */
+export function createFakePhone(options: PhoneOptions) {
+  const { sql, platform = 'android', regionUnit = 'km' } = options;
+  let utcOffsetMs = options.utcOffsetMs ?? (() => 0);
+  const clock: Clock = { ...options.clock, utcOffsetMs: (at) => utcOffsetMs(at) };
+  let process: FakeProcess | undefined;
+
+  const state = { permissions: { ...ALL_GRANTED }, isTracking: false };
+  const log = {
+    heard: [] as HeardCue[],
+    spoken: [] as { at: EpochMs; text: string }[],
+    felt: [] as CueKind[],
+    toasts: [] as string[],
+    settingsPages: [] as SettingsPage[],
+  };
+  const hear = (kind: CueKind, by: HeardCue['by']) =>
+    void log.heard.push({ at: clock.now(), kind, by });
+  const notifications = createFakeNotifications(clock, platform === 'ios', ({ kind }) =>
+    hear(kind, 'notification'),
+  );
+
+  function devicesOf({ clock, lifecycle, locationListeners }: FakeProcess): Devices {
+    return {
+      clock,
+      lifecycle,
+      openDatabase: async () => sql,
+      location: {
+        listen: (listener) => void locationListeners.push(listener),
+        start: async () => void (state.isTracking = true),
+        stop: async () => void (state.isTracking = false),
+      },
+      permissions: createStandInPermissions(
+        { get: () => state.permissions, set: (status) => (state.permissions = status) },
+        (page) => log.settingsPages.push(page),
+      ),
+      sounds: { prepare: async () => {}, play: async (kind) => hear(kind, 'audio'), stop() {} },
+      speech: { say: (text) => void log.spoken.push({ at: clock.now(), text }) },
+      haptics: { pulse: async (kind) => void log.felt.push(kind) },
+      notifications: notifications.device,
+      toasts: { show: (_tone, message) => void log.toasts.push(message) },
+      phoneInfo: { newId: randomUUID, regionUnit: () => regionUnit, appVersion: '1.0.0' },
+    };
+  }
+
+  return {
+    state,
+    log,
+    notifications,
+    sql,
+    async launch({ inForeground = true, ...launch }: LaunchOptions = {}): Promise<RunningApp> {
+      process = createFakeProcess(clock, inForeground);
+      const devices = { ...devicesOf(process), ...launch.devices };
+      const app = { services: createServices(devices), devices, process };
+      await settle();
+      return app;
+    },
+    kill: () => process?.kill(),
+    /** Fixes are lost if the app is dead or tracking is off. */
+    async deliver(fixes: Fix[]): Promise<void> {
+      if (!state.isTracking) return;
+      for (const listener of process?.locationListeners ?? []) await listener.onFixes(fixes);
+    },
+    changeZone(offsetMs: number) {
+      utcOffsetMs = () => offsetMs;
+      notifications.followZoneChange();
+    },
+  };
+}
