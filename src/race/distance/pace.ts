@@ -1,10 +1,14 @@
 import type { EpochMs } from '../../types/race';
+import { secondsBetween } from './fixQuality';
 import type { Odometer } from './odometer';
+import { stoppedAt } from './progress';
 
-const STALE_AFTER_MS = 15_000;
+/** The speed over about the last 30 s. Null at a standstill, and with no recent fix. */
+export function speedMps({ track }: Odometer, now: EpochMs): number | null {
+  if (!track || now >= stoppedAt(track.progress)) return null;
 
-/** The runner's current speed, or null at a standstill or with no recent fix. */
-export function speedMps({ lastAccepted }: Odometer, now: EpochMs): number | null {
-  if (lastAccepted === null || now - lastAccepted.t > STALE_AFTER_MS) return null;
-  return lastAccepted.speedMps || null;
+  const [oldest, ...later] = track.splits;
+  const latest = later.at(-1);
+  if (!oldest || !latest) return null;
+  return (latest.distanceM - oldest.distanceM) / secondsBetween(oldest, latest);
 }

@@ -1,10 +1,24 @@
 import type { EpochMs } from '../../types/race';
+import { metresBetween } from './geodesic';
 import type { Odometer } from './odometer';
+import { stoppedAt } from './progress';
 
-const STOPPED_AFTER_MS = 15_000;
+const NEARLY_DONE_SHARE = 0.9;
+const NEAR_START_M = 50;
 
-/** When the runner counts as stopped short if no progress comes. Null while far from the finish. */
-export function stoppedShortAt(odometer: Odometer, yardDistanceM: number): EpochMs | null {
-  const { distanceM, lastAccepted } = odometer;
-  return lastAccepted && distanceM > 0.9 * yardDistanceM ? lastAccepted.t + STOPPED_AFTER_MS : null;
+/**
+ * When the runner counts as stopped short, unless they make progress first. Null where they could
+ * not mistake the yard for done.
+ */
+export function stoppedShortAt(
+  { distanceM, track }: Odometer,
+  yardDistanceM: number,
+): EpochMs | null {
+  if (!track || distanceM >= yardDistanceM) return null;
+
+  const isNearlyDone = distanceM > NEARLY_DONE_SHARE * yardDistanceM;
+  // The tip stays put during a stop, so jitter cannot carry the runner in and out of the zone.
+  const isBackAtStart =
+    distanceM > yardDistanceM / 2 && metresBetween(track.origin, track.route.tip) <= NEAR_START_M;
+  return isNearlyDone || isBackAtStart ? stoppedAt(track.progress) : null;
 }

@@ -1,0 +1,91 @@
+import {
+  changed,
+  driftWithin,
+  GOOD_PHONE,
+  measure,
+  outAndBack,
+  PHONE_TITLE,
+  PHONES,
+  record,
+  scatterWithin,
+} from './builders';
+
+const YARD = { yardDistanceM: 200 };
+
+describe.each(PHONES)(PHONE_TITLE, (phone) => {
+  const finishSec = (legs) => measure(record(phone, legs), YARD).finishedAtSec;
+  const firstFixAfter = (sec) => (Math.floor(sec / phone.everySec) + 1) * phone.everySec;
+
+  test('300 fixes that alternate between two spots 2 m apart add nothing', () => {
+    const jitter = (sec) => [0, 2 * (sec % 2)];
+
+    expect(measure(record(phone, [{ standSec: 299 * phone.everySec, jitter }])).distanceM).toBe(0);
+  });
+
+  test('210 m walked at 0.8 m/s finishes a 200 m yard', () => {
+    expect(finishSec([{ metres: 210, mps: 0.8 }])).not.toBeNull();
+  });
+
+  test.each([0.9, 1.4, 3])('stopping a metre past the line at %d m/s finishes at once', (mps) => {
+    expect(finishSec([{ metres: 201, mps }, { standSec: 60 }])).toBe(firstFixAfter(200 / mps));
+  });
+
+  test('stopping a metre before the line does not', () => {
+    expect(finishSec([{ metres: 199, mps: 3 }, { standSec: 60 }])).toBeNull();
+  });
+
+  test.each([
+    [10, 3],
+    [30, 6],
+    [60, 10],
+  ])('five minutes %d m short, with jitter of %d m, do not finish', (shortM, radiusM) => {
+    const stand = { standSec: 300, jitter: scatterWithin(radiusM) };
+
+    expect(finishSec([{ metres: 200 - shortM, mps: 2 }, stand])).toBeNull();
+  });
+
+  test('slow drift across the line does not finish', () => {
+    const stand = { standSec: 600, jitter: driftWithin(8) };
+
+    expect(finishSec([{ metres: 194, mps: 2 }, { standSec: 30 }, stand])).toBeNull();
+  });
+
+  test.each([1, 4, 10, 25])(
+    'after a rest %d m short, walking a metre past the line finishes',
+    (shortM) => {
+      const rest = [{ metres: 200 - shortM, mps: 2 }, { standSec: 120 }];
+
+      expect(
+        finishSec([...rest, { metres: shortM + 1, mps: 0.8 }, { standSec: 5 }]),
+      ).not.toBeNull();
+    },
+  );
+});
+
+test('a phone that reports standing does not finish on jitter that crosses the line', () => {
+  const legs = [
+    { metres: 190, mps: 2 },
+    { standSec: 20, jitter: scatterWithin(6) },
+    { standSec: 300, jitter: scatterWithin(12) },
+  ];
+
+  expect(measure(record(GOOD_PHONE, legs), YARD).finishedAtSec).toBeNull();
+});
+
+test('a speed that sticks at 0 mid-yard does not hold back the finish', () => {
+  const run = record(GOOD_PHONE, [{ metres: 201, mps: 3 }, { standSec: 60 }]);
+
+  expect(
+    measure(
+      changed(run, [30, 200], () => ({ speedMps: 0 })),
+      YARD,
+    ).finishedAtSec,
+  ).toBe(67);
+});
+
+test('a long minimum step does not hold back a finish soon after a turn', () => {
+  const phone = { speed: 'null', accuracyM: 30, everySec: 1 };
+  const fixes = record(phone, [{ metres: 201, mps: 1.5 }], { course: outAndBack(192) });
+
+  expect(measure(fixes, YARD).finishedAtSec).toBe(134);
+});
