@@ -6,7 +6,10 @@ const STEPS: Record<Motion, { shortestM: number; perAccuracy: number }> = {
   standing: { shortestM: 20, perAccuracy: 2 },
 };
 const JITTER_PER_SCATTER = 8;
-const LONGEST_STEP_M = 30;
+// The width of the widest usable error circle.
+const WIDEST_JITTER_M = 60;
+// Poor accuracy alone must not swallow a small course.
+const LONGEST_SMOOTH_STEP_M = 30;
 const FIRST_STEP_FACTOR = 2;
 const SHORTEST_LEG_M = 5;
 const SHORTEST_PROGRESS_M = 3;
@@ -22,13 +25,14 @@ export interface Noise {
 /** How far apart two fixes must be before the difference is more than noise. */
 export function minimumStepM(noise: Noise): number {
   const { shortestM, perAccuracy } = STEPS[noise.motion];
-  const stepM = Math.max(shortestM, perAccuracy * noise.accuracyM, jitterM(noise));
-  return Math.min(stepM, LONGEST_STEP_M);
+  const forAccuracyM = Math.min(perAccuracy * noise.accuracyM, LONGEST_SMOOTH_STEP_M);
+  return Math.max(shortestM, forAccuracyM, jitterM(noise));
 }
 
 /** The first step fixes the start for good, so it waits for more evidence. */
 export function firstStepM(noise: Noise): number {
-  return Math.min(FIRST_STEP_FACTOR * minimumStepM(noise), LONGEST_STEP_M);
+  const stepM = minimumStepM(noise);
+  return Math.max(stepM, Math.min(FIRST_STEP_FACTOR * stepM, LONGEST_SMOOTH_STEP_M));
 }
 
 /** Fixes that lead smoothly onward vouch for each other, so poor accuracy need not cut a bend. */
@@ -45,5 +49,5 @@ export function progressM(noise: Noise): number {
 
 /** How far apart two fixes of one spot can be, going by the recent scatter. */
 export function jitterM({ scatterM }: Noise): number {
-  return JITTER_PER_SCATTER * scatterM;
+  return Math.min(JITTER_PER_SCATTER * scatterM, WIDEST_JITTER_M);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 import { isReachable, isUsable } from '../fixQuality';
 import { athleticsTrack, fixAt, GOOD_PHONE, measure, record } from './builders';
