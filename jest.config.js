@@ -22,6 +22,8 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      // Looking Math up through Jest's sandbox triples the time of the distance tests.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', ADAPTER_TESTS, BROWSER_TESTS, NATIVE_TESTS],
     },

@@ -3,7 +3,7 @@ import type { Services } from '../../src/services/createServices';
 import type { EpochMs } from '../../src/types/race';
 import { createFakePhone, type FakePhone } from '../../test/fakes/fakePhone';
 import { openNodeSqlite } from '../../test/fakes/nodeSqlite';
-import { createVirtualClock, settle } from '../../test/fakes/virtualClock';
+import { createNodeClock, settle } from '../../test/fakes/nodeClock';
 import { CREATED_AT_S, type ReplayOptions } from './options';
 import type { Delivery } from './trace';
 
@@ -27,7 +27,7 @@ export async function replayRace(
   { format, firstBellAt, downtimes, quitAtS }: ReplayOptions,
 ): Promise<ReplayedRace> {
   const instant = (seconds: number) => firstBellAt + Math.round(seconds * 1000);
-  const clock = createVirtualClock(instant(CREATED_AT_S));
+  const clock = createNodeClock(instant(CREATED_AT_S));
   const phone = createFakePhone({ clock, sql: openNodeSqlite() });
   let { services } = await phone.launch();
   await services.race.start({ ...format, id: 'replay', isDefault: false }, firstBellAt);

@@ -2,6 +2,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { Devices } from '../types/devices';
 import { clock } from './clock';
 import { openDatabase } from './database';
+import { dialogs } from './dialogs';
 import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
 import { location } from './location';
@@ -30,6 +31,7 @@ export function createPhoneDevices(): Devices {
     notifications,
     lifecycle,
     toasts,
+    dialogs,
     phoneInfo,
   };
 }

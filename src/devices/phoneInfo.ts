@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { version } from '../../package.json';
 import type { PhoneInfo } from '../types/devices';
 
@@ -9,5 +9,6 @@ export const phoneInfo: PhoneInfo = {
     const system = getLocales()[0].measurementSystem;
     return system === 'us' || system === 'uk' ? 'mi' : 'km';
   },
+  uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
   appVersion: version,
 };

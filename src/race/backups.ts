@@ -19,24 +19,22 @@ export function backupId({ kind, yardNumber }: TimedCue): string {
   return `${kind}-${yardNumber}`;
 }
 
-/** What must ring if the app dies now: two bells' cues, and "Tracking stopped" in 90 to 120 s. */
-export function backupsAhead({ race, cuedUntil }: LiveRace, now: EpochMs): Backup[] {
-  const cues = timedCuesAfter(race, Math.max(cuedUntil, now)).map((cue) => ({
+/** The cues of the next two bells. */
+export function cueBackups({ race, cuedUntil }: LiveRace, now: EpochMs): Backup[] {
+  return timedCuesAfter(race, Math.max(cuedUntil, now)).map((cue) => ({
     id: backupId(cue),
     kind: cue.kind,
     yardNumber: cue.yardNumber,
     cueAt: cue.at,
     ringAt: cue.at,
   }));
+}
+
+/** "Tracking stopped", 90 to 120 s ahead. It rings only if the app fails to renew it. */
+export function watchdogBackup(race: Race, now: EpochMs): Backup {
   const ringAt = lastRenewalAt(race, now) + WATCHDOG_AHEAD_MS;
-  const watchdog: Backup = {
-    id: 'trackingStopped',
-    kind: 'trackingStopped',
-    yardNumber: race.yardsCompleted + 1,
-    cueAt: ringAt,
-    ringAt,
-  };
-  return [...cues, watchdog];
+  const yardNumber = race.yardsCompleted + 1;
+  return { id: 'trackingStopped', kind: 'trackingStopped', yardNumber, cueAt: ringAt, ringAt };
 }
 
 /** When a live app next pushes "Tracking stopped" further ahead. */

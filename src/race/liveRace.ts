@@ -71,6 +71,10 @@ export function nextBellAt({ race, yard }: LiveRace): EpochMs {
   return bellAt(race, (yard?.index ?? 0) + 1);
 }
 
-export function metresToGo(race: Race, yard: Yard): number {
-  return race.formatSnapshot.yardDistanceM - yard.distanceM;
+export function metresCovered({ yard }: LiveRace): number {
+  return yard?.distanceM ?? 0;
+}
+
+export function metresToGo(live: LiveRace): number {
+  return live.race.formatSnapshot.yardDistanceM - metresCovered(live);
 }

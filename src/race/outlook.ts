@@ -7,7 +7,7 @@ export function expectedRestMs(live: LiveRace, now: EpochMs): number | null {
   const yard = activeYard(live);
   const currentMps = speedMps(live.odometer, now);
   if (!yard || currentMps === null) return null;
-  return yard.cutoffAt - now - (metresToGo(live.race, yard) / currentMps) * 1000;
+  return yard.cutoffAt - now - (metresToGo(live) / currentMps) * 1000;
 }
 
 export function slowestSpeedMps(format: Pick<Format, 'yardDistanceM' | 'intervalSec'>): number {

@@ -12,7 +12,7 @@ export function locationProblem({ location }: PermissionStatus): LocationProblem
 /** What could make the runner miss a bell. None of these blocks a race. */
 export function bellRisks(permissions: PermissionStatus, volume: number): BellRisk[] {
   const risks: BellRisk[] = [];
-  if (permissions.notifications === 'denied') risks.push('notifications');
+  if (permissions.notifications !== 'granted') risks.push('notifications');
   if (permissions.exactAlarms === 'denied') risks.push('exactAlarms');
   if (volume === 0) risks.push('volume');
   return risks;

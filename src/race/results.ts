@@ -1,4 +1,5 @@
 import type { EpochMs, Race, Run, Yard } from '../types/race';
+import { bellAt } from './schedule';
 
 /** From the first bell, rests included. */
 export function elapsedMs(race: Race, now: EpochMs): number {
@@ -30,4 +31,14 @@ export function yardTimeMs(run: Run, yard: Yard): number {
 /** Null for a yard that was not finished. */
 export function yardRestMs(run: Run, yard: Yard): number | null {
   return yard.finishedAt === null ? null : yardEndAt(run, yard) - yard.finishedAt;
+}
+
+/** How a run ended, and in or after which yard. */
+export function endingOf(run: Run) {
+  const nextYard = run.yardsCompleted + 1;
+  if (run.endReason === 'missedCutoff')
+    return { how: 'missedCutoff', yardNumber: nextYard } as const;
+  if (run.endedAt >= bellAt(run, nextYard))
+    return { how: 'quitRunning', yardNumber: nextYard } as const;
+  return { how: 'quitResting', yardNumber: run.yardsCompleted } as const;
 }

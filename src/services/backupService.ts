@@ -1,5 +1,5 @@
-import { backupId, backupsAhead, nextRenewalAt, type Backup } from '../race/backups';
-import { hasEnded } from '../race/liveRace';
+import { backupId, cueBackups, nextRenewalAt, watchdogBackup, type Backup } from '../race/backups';
+import { hasEnded, type LiveRace } from '../race/liveRace';
 import type { TimedCue } from '../race/schedule';
 import type { Stores } from '../stores/createStores';
 import type { Devices } from '../types/devices';
@@ -7,7 +7,7 @@ import type { EpochMs } from '../types/race';
 import { createAlarm } from './alarm';
 import { createBookingLedger } from './bookingLedger';
 
-const TAKE_OVER_BEFORE_MS = 750;
+const TAKE_OVER_BEFORE_MS = 900;
 const WAIT_FOR_PLAYBACK_MS = 2000;
 
 /**
@@ -26,9 +26,16 @@ export function createBackupService(devices: Devices, stores: Stores): BackupSer
   const alarm = createAlarm(devices.clock, update);
   let backups: Backup[] = [];
 
+  function backupsAhead(live: LiveRace, now: EpochMs): Backup[] {
+    // On Android a ringing notification starts a process that tracks nothing. It must neither
+    // put "Tracking stopped" off nor book it a second time.
+    if (stores.app.getState().tracking === 'off') return cueBackups(live, now);
+    return [...cueBackups(live, now), watchdogBackup(live.race, now)];
+  }
+
   function takeOverAt({ cueAt }: Backup, now: EpochMs): EpochMs {
     // Android may silently mute an app whose tracking was not started in the foreground.
-    if (!stores.app.getState().hasStartedTracking) return Infinity;
+    if (stores.app.getState().tracking !== 'startedInForeground') return Infinity;
     return (ledger.bookableAt(cueAt, now) ?? cueAt) - TAKE_OVER_BEFORE_MS;
   }
 

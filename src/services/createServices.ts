@@ -17,7 +17,7 @@ export type Services = ReturnType<typeof createServices>;
 
 /** Builds and launches the whole app but its screens. A race needs nothing more. */
 export function createServices(devices: Devices) {
-  const { clock, lifecycle, location, phoneInfo, toasts } = devices;
+  const { clock, dialogs, lifecycle, location, phoneInfo, toasts } = devices;
   const stores = createStores(freshSettings(phoneInfo), lifecycle.isInForeground());
   const database = createDatabase(devices.openDatabase);
 
@@ -41,7 +41,13 @@ export function createServices(devices: Devices) {
     backups.bookAgain();
   }
 
-  location.listen({ onFixes: launch.deliver, onError: () => void permissions.refresh() });
+  location.listen({
+    onFixes(fixes) {
+      tracking.noteFixes();
+      return launch.deliver(fixes);
+    },
+    onError: () => void permissions.refresh(),
+  });
   lifecycle.onForegroundChange((inForeground) => {
     stores.app.setState({ inForeground });
     if (inForeground) returnToForeground();
@@ -58,6 +64,7 @@ export function createServices(devices: Devices) {
     permissions,
     clock,
     toasts,
+    dialogs,
     phoneInfo,
     hideSplash: lifecycle.hideSplash,
   };

@@ -9,7 +9,7 @@ import { toGoWords } from '../utils/toGoWords';
 /** What the voice says after a cue's sound, by how the race stands when it speaks. */
 export function cueWords(cue: Cue, live: LiveRace, unit: Unit, now: EpochMs): string | null {
   const { race, yard } = live;
-  const toGo = yard && yard.status !== 'done' ? toGoWords(metresToGo(race, yard), unit) : null;
+  const toGo = yard && yard.status !== 'done' ? toGoWords(metresToGo(live), unit) : null;
 
   switch (cue.kind) {
     case 'threeMinutes':

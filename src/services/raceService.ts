@@ -114,7 +114,8 @@ export function createRaceService(
       else discard(live);
     },
     close() {
-      if (raceUnderWay()) return;
+      const { live } = stores.race.getState();
+      if (!live || !hasEnded(live.race)) return;
       void saves.save(closeLiveRace);
       stores.race.setState({ live: null });
     },

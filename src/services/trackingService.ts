@@ -12,6 +12,8 @@ const KEEP_ON_AFTER_MISS_MS = 15_000;
 export interface TrackingService {
   /** Starts or stops GPS to suit the race. Safe to repeat. */
   matchRace: () => void;
+  /** Fixes have arrived, so tracking is on, whoever started it. */
+  noteFixes: () => void;
 }
 
 export function createTrackingService(
@@ -22,12 +24,12 @@ export function createTrackingService(
 
   async function start(): Promise<void> {
     const hasStarted = await attempt('start tracking', location.start);
-    if (hasStarted) stores.app.setState({ hasStartedTracking: true });
+    if (hasStarted) stores.app.setState({ tracking: 'startedInForeground' });
     else toasts.show('error', t('race.trackingFailed'));
   }
 
   function stop(): void {
-    stores.app.setState({ hasStartedTracking: false });
+    stores.app.setState({ tracking: 'off' });
     void attempt('stop tracking', location.stop);
   }
 
@@ -43,5 +45,10 @@ export function createTrackingService(
     else matchRace();
   });
 
-  return { matchRace };
+  function noteFixes(): void {
+    const isNews = stores.app.getState().tracking === 'off';
+    if (isNews) stores.app.setState({ tracking: 'resumedBySystem' });
+  }
+
+  return { matchRace, noteFixes };
 }

@@ -9,8 +9,8 @@ export type LaunchFailure = 'unreadableDatabase' | 'newerDatabase';
 interface AppStatus {
   launch: 'loading' | 'ready' | LaunchFailure;
   inForeground: boolean;
-  /** Whether this process started GPS, which it can do only in the foreground. */
-  hasStartedTracking: boolean;
+  /** How this process came by its fixes. Only in the foreground can it start GPS itself. */
+  tracking: 'off' | 'startedInForeground' | 'resumedBySystem';
   /** True from a failed write until its retry succeeds. */
   hasUnsavedChanges: boolean;
 }
@@ -33,7 +33,7 @@ export function createStores(settings: Settings, inForeground: boolean): Stores 
     app: storeOf<AppStatus>({
       launch: 'loading',
       inForeground,
-      hasStartedTracking: false,
+      tracking: 'off',
       hasUnsavedChanges: false,
     }),
     race: storeOf<{ live: LiveRace | null }>({ live: null }),

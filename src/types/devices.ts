@@ -42,7 +42,7 @@ export interface LocationSource {
 
 export interface Permissions {
   read: () => Promise<PermissionStatus>;
-  /** Shows the system's questions: location, background location, then notifications. */
+  /** Shows the system's questions: location, notifications, then background location. */
   request: () => Promise<void>;
   openSettings: (page: SettingsPage) => Promise<void>;
 }
@@ -98,10 +98,23 @@ export interface Toasts {
   show: (tone: 'success' | 'error', message: string) => void;
 }
 
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+export interface Dialogs {
+  /** Asks before something that cannot be undone. */
+  confirm: (question: Question) => Promise<boolean>;
+}
+
 export interface PhoneInfo {
   newId: () => string;
   /** The unit of the phone's region. */
   regionUnit: () => Unit;
+  uses24HourClock: () => boolean;
   appVersion: string;
 }
 
@@ -117,5 +130,6 @@ export interface Devices {
   notifications: Notifications;
   lifecycle: AppLifecycle;
   toasts: Toasts;
+  dialogs: Dialogs;
   phoneInfo: PhoneInfo;
 }

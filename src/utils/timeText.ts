@@ -21,9 +21,12 @@ export function paceText(speedMps: number | null, unit: Unit): string {
   return speedMps ? secondsText(Math.round(METRES_PER_UNIT[unit] / speedMps)) : DASH;
 }
 
-export function timeOfDayText(at: EpochMs, uses24HourClock: boolean): string {
-  const seconds = dayjs(at).second() === 0 ? '' : ':ss';
-  return dayjs(at).format(uses24HourClock ? `HH:mm${seconds}` : `h:mm${seconds} A`);
+/** With seconds only if it has any. On a 12-hour clock, the unit is AM or PM. */
+export function timeOfDay(at: EpochMs, uses24HourClock: boolean): { value: string; unit?: string } {
+  const time = dayjs(at);
+  const seconds = time.second() === 0 ? '' : ':ss';
+  if (uses24HourClock) return { value: time.format(`HH:mm${seconds}`) };
+  return { value: time.format(`h:mm${seconds}`), unit: time.format('A') };
 }
 
 export function dateText(at: EpochMs): string {

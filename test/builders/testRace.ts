@@ -1,6 +1,6 @@
 import { createFakePhone } from '../fakes/fakePhone';
 import { openNodeSqlite } from '../fakes/nodeSqlite';
-import { createVirtualClock, settle } from '../fakes/virtualClock';
+import { createNodeClock, settle } from '../fakes/nodeClock';
 import { aFormat, FIRST_BELL_AT } from './records';
 import { createRunner } from './runner';
 
@@ -20,7 +20,7 @@ function timeOf(ms) {
 /** The real services and SQLite on a fake phone, four minutes before a first bell. */
 export async function launchPhone({ firstBellAt = FIRST_BELL_AT, ...phoneOptions } = {}) {
   const at = (time) => firstBellAt + msOf(time);
-  const clock = createVirtualClock(at('-4:00'));
+  const clock = createNodeClock(at('-4:00'));
   const phone = createFakePhone({ clock, sql: openNodeSqlite(), ...phoneOptions });
   const runner = createRunner(phone, clock);
 

@@ -8,7 +8,7 @@ import type { EpochMs, Fix } from '../../src/types/race';
 import type { Unit } from '../../src/types/settings';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeProcess, type FakeProcess } from './fakeProcess';
-import { settle } from './virtualClock';
+import { settle } from './nodeClock';
 
 export interface HeardCue {
   at: EpochMs;
@@ -45,12 +45,13 @@ export function createFakePhone(options: PhoneOptions) {
   const clock: Clock = { ...options.clock, utcOffsetMs: (at) => utcOffsetMs(at) };
   let process: FakeProcess | undefined;
 
-  const state = { permissions: { ...ALL_GRANTED }, isTracking: false };
+  const state = { permissions: { ...ALL_GRANTED }, isTracking: false, confirms: true };
   const log = {
     heard: [] as HeardCue[],
     spoken: [] as { at: EpochMs; text: string }[],
     felt: [] as CueKind[],
     toasts: [] as string[],
+    questions: [] as string[],
     settingsPages: [] as SettingsPage[],
   };
   const hear = (kind: CueKind, by: HeardCue['by']) =>
@@ -78,7 +79,18 @@ export function createFakePhone(options: PhoneOptions) {
       haptics: { pulse: async (kind) => void log.felt.push(kind) },
       notifications: notifications.device,
       toasts: { show: (_tone, message) => void log.toasts.push(message) },
-      phoneInfo: { newId: randomUUID, regionUnit: () => regionUnit, appVersion: '1.0.0' },
+      dialogs: {
+        async confirm({ title }) {
+          log.questions.push(title);
+          return state.confirms;
+        },
+      },
+      phoneInfo: {
+        newId: randomUUID,
+        regionUnit: () => regionUnit,
+        uses24HourClock: () => true,
+        appVersion: '1.0.0',
+      },
     };
   }
 

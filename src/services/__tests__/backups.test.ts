@@ -109,6 +109,29 @@ describe('"Tracking stopped"', () => {
     expect(race.heard('trackingStopped')).toEqual(['2:15 trackingStopped by notification']);
   });
 
+  test('is not booked again by a process that its own ringing started', async () => {
+    const race = await startRace();
+    await race.waitUntil('0:20');
+    race.kill();
+    await race.waitUntil('2:15');
+
+    await race.launch({ inForeground: false });
+    race.kill();
+    await race.waitUntil('30:00');
+
+    expect(race.heard('trackingStopped')).toHaveLength(1);
+  });
+
+  test('does not sound once the system has resumed tracking', async () => {
+    const race = await startRace();
+    race.kill();
+
+    await race.launch({ inForeground: false });
+    await race.standUntil('1:00');
+
+    expect(race.heard('trackingStopped')).toEqual([]);
+  });
+
   test('never sounds for a live app, during the race or after it', async () => {
     const race = await startRace();
 

@@ -1,6 +1,6 @@
 import { aFormat } from '../../../test/builders/records';
 import { launchPhone, startRace } from '../../../test/builders/testRace';
-import { settle } from '../../../test/fakes/virtualClock';
+import { settle } from '../../../test/fakes/nodeClock';
 
 test('the first bell is the next interval boundary', async () => {
   const race = await launchPhone();

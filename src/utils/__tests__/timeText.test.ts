@@ -1,4 +1,4 @@
-import { DASH, dateText, durationText, paceText, timeLeftText, timeOfDayText } from '../timeText';
+import { DASH, dateText, durationText, paceText, timeLeftText, timeOfDay } from '../timeText';
 
 test.each([
   [0, '0:00'],
@@ -31,11 +31,11 @@ test('the pace at a standstill is a dash', () => {
 });
 
 test.each([
-  ['13:00:00', true, '13:00'],
-  ['13:00:00', false, '1:00 PM'],
-  ['09:21:07', true, '09:21:07'],
-])('%s, with the 24-hour clock %s, reads %s', (time, uses24HourClock, text) => {
-  expect(timeOfDayText(Date.parse(`2027-01-09T${time}`), uses24HourClock)).toBe(text);
+  ['13:00:00', true, { value: '13:00' }],
+  ['13:00:00', false, { value: '1:00', unit: 'PM' }],
+  ['09:21:07', true, { value: '09:21:07' }],
+])('%s, with the 24-hour clock %s, reads %j', (time, uses24HourClock, text) => {
+  expect(timeOfDay(Date.parse(`2027-01-09T${time}`), uses24HourClock)).toEqual(text);
 });
 
 test('a date is the local one', () => {

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Cancel } from '../../src/types/devices';
 import type { EpochMs } from '../../src/types/race';
 
@@ -9,13 +8,8 @@ interface WakeUp {
 
 export type VirtualClock = ReturnType<typeof createVirtualClock>;
 
-/** Lets every promise that can settle do so. */
-export function settle(): Promise<void> {
-  return nextTurn();
-}
-
-/** A clock that moves only when it is told to. */
-export function createVirtualClock(startAt: EpochMs) {
+/** A clock that moves only when it is told to. `settle` lets each wake-up's promises run. */
+export function createVirtualClock(startAt: EpochMs, settle: () => Promise<void>) {
   const wakeUps = new Set<WakeUp>();
   let now = startAt;
 
