@@ -1,0 +1,21 @@
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ToastHost from './src/components/common/ToastHost';
+import { ServicesContext } from './src/hooks/useServices';
+import LaunchGate from './src/navigation/LaunchGate';
+import type { Services } from './src/services/createServices';
+
+export default function App({ services }: { services: Services }) {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <LaunchGate />
+          <ToastHost />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

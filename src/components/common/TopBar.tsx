@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import { space, TOUCH_TARGET } from '../../theme/measures';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+interface TopBarProps {
+  onBack: () => void;
+  title?: string;
+  children?: ReactNode;
+}
+
+export default function TopBar({ onBack, title, children }: TopBarProps) {
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
+      {title && (
+        <AppText role="heading" variant="title" centred style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', padding: space.tight },
+  title: { flex: 1, marginRight: TOUCH_TARGET },
+});

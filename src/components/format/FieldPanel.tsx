@@ -1,0 +1,73 @@
+import { useRef, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
+import { usePalette, useStyles } from '../../hooks/usePalette';
+import { radius, space, TOUCH_TARGET } from '../../theme/measures';
+import type { Palette } from '../../theme/palettes';
+import { typeScale } from '../../theme/typeScale';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import IconLabel from '../common/IconLabel';
+
+interface FieldPanelProps extends Omit<TextInputProps, 'onFocus'> {
+  label: string;
+  problem: string | null;
+  /** Given the panel's distance from the top of the page. */
+  onFocus: (top: number) => void;
+  unit?: ReactNode;
+}
+
+export default function FieldPanel({ label, problem, onFocus, unit, ...input }: FieldPanelProps) {
+  const palette = usePalette();
+  const styles = useStyles(stylesFor);
+  const flexBasis = 96 * useWindowDimensions().fontScale;
+  const top = useRef(0);
+
+  return (
+    <Card style={styles.panel} onLayout={(event) => (top.current = event.nativeEvent.layout.y)}>
+      <AppText variant="section" tone="quiet">
+        {label}
+      </AppText>
+      <View style={styles.row}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.quiet}
+          selectionColor={palette.buttonFill}
+          returnKeyType="done"
+          style={[styles.input, { flexBasis }, problem !== null && styles.wrong]}
+          onFocus={() => onFocus(top.current)}
+          {...input}
+        />
+        {unit}
+      </View>
+      {problem && (
+        <View accessible role="alert" aria-live="polite">
+          <IconLabel icon="alert-circle" tone="error" text={problem} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const stylesFor = (palette: Palette) =>
+  StyleSheet.create({
+    panel: { gap: space.small, padding: space.large },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.medium },
+    input: {
+      ...typeScale.button,
+      flexGrow: 1,
+      minWidth: TOUCH_TARGET,
+      minHeight: TOUCH_TARGET,
+      paddingHorizontal: space.medium,
+      borderWidth: 1,
+      borderRadius: radius.field,
+      borderColor: palette.fieldBorder,
+      color: palette.text,
+    },
+    wrong: { borderColor: palette.error },
+  });

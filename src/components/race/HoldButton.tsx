@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { Animated, Easing, StyleSheet } from 'react-native';
+import { useStyles } from '../../hooks/usePalette';
+import { radius, space } from '../../theme/measures';
+import type { Palette } from '../../theme/palettes';
+import AppText from '../common/AppText';
+import Tappable from '../common/Tappable';
+
+interface HoldButtonProps {
+  label: string;
+  /** Names the action for those who cannot hold. */
+  actionLabel: string;
+  onHeld: () => void;
+}
+
+const HOLD_MS = 1500;
+
+export default function HoldButton({ label, actionLabel, onHeld }: HoldButtonProps) {
+  const styles = useStyles(stylesFor);
+  const [held] = useState(() => new Animated.Value(0));
+  const width = held.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
+
+  function fill(): void {
+    Animated.timing(held, {
+      toValue: 1,
+      duration: HOLD_MS,
+      easing: Easing.linear,
+      useNativeDriver: false,
+    }).start();
+  }
+
+  return (
+    <Tappable
+      label={label}
+      style={styles.button}
+      delayLongPress={HOLD_MS}
+      onPressIn={fill}
+      onPressOut={() => held.setValue(0)}
+      onLongPress={onHeld}
+      accessibilityActions={[{ name: 'activate' }, { name: 'confirm', label: actionLabel }]}
+      onAccessibilityAction={onHeld}
+    >
+      <Animated.View style={[styles.fill, { width }]} />
+      <AppText variant="button" centred style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const stylesFor = (palette: Palette) =>
+  StyleSheet.create({
+    button: {
+      minHeight: 56,
+      overflow: 'hidden',
+      borderWidth: 1.5,
+      borderRadius: radius.pill,
+      borderColor: palette.error,
+    },
+    fill: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      opacity: 0.45,
+      backgroundColor: palette.error,
+    },
+    label: { padding: space.small },
+  });

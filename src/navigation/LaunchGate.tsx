@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import FailurePage from '../components/common/FailurePage';
+import ScreenGuard from '../components/common/ScreenGuard';
+import { useServices } from '../hooks/useServices';
+import { useSlice } from '../hooks/useSlice';
+import { t } from '../i18n';
+import ScreenStack from './ScreenStack';
+
+/** Holds the splash until the database has answered, so that a launch opens on the right screen. */
+export default function LaunchGate() {
+  const { stores, launch, hideSplash } = useServices();
+  const state = useSlice(stores.app, (app) => app.launch);
+
+  useEffect(() => {
+    if (state !== 'loading') hideSplash();
+  }, [state, hideSplash]);
+
+  if (state === 'loading') return null;
+  if (state === 'ready') {
+    return (
+      <ScreenGuard>
+        <ScreenStack />
+      </ScreenGuard>
+    );
+  }
+  const retry = { label: t('common.tryAgain'), onPress: () => void launch.restore() };
+  return <FailurePage failure={state} action={state === 'unreadableDatabase' ? retry : null} />;
+}

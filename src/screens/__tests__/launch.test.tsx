@@ -1,0 +1,83 @@
+import { act, screen } from '@testing-library/react-native';
+import { openApp, openCorral, tap } from '../../../test/builders/testApp';
+import { muteWarnings } from '../../../test/builders/testRace';
+import { settle } from '../../../test/fakes/nodeClock';
+
+muteWarnings();
+
+test('the splash is held until the race is restored', async () => {
+  const app = await openCorral();
+  app.kill();
+  let finishOpening;
+  await app.launch({
+    devices: { openDatabase: () => new Promise((done) => (finishOpening = done)) },
+  });
+  expect(app.process.state.isSplashShown).toBe(true);
+
+  await act(() => {
+    finishOpening(app.phone.sql);
+    return settle();
+  });
+
+  expect(app.process.state.isSplashShown).toBe(false);
+});
+
+test('a race that ended while the app was dead opens on Race over', async () => {
+  const app = await openCorral();
+  app.kill();
+  await app.waitUntil('3:00:00');
+
+  await app.launch();
+
+  expect(screen.getByText('Race over')).toBeOnTheScreen();
+});
+
+test('a database that cannot be opened says so, and can be tried again', async () => {
+  const app = await openCorral();
+  app.kill();
+  const openDatabase = jest.fn(async () => app.phone.sql).mockRejectedValueOnce(new Error('I/O'));
+  await app.launch({ devices: { openDatabase } });
+  expect(screen.getByText("Your runs can't be opened")).toBeOnTheScreen();
+
+  await tap('Try again');
+
+  expect(screen.getByText('Next: yard 1')).toBeOnTheScreen();
+});
+
+test('a database from a newer version asks for an update', async () => {
+  const app = await openApp();
+  app.kill();
+  await app.phone.sql.execAsync('PRAGMA user_version = 99');
+
+  await app.launch();
+
+  expect(screen.getByText('Update Loneyard')).toBeOnTheScreen();
+});
+
+test('a banner shows from a failed write until it is saved', async () => {
+  const app = await openCorral();
+  const fullDisk = jest.spyOn(app.phone.sql, 'runAsync').mockRejectedValue(new Error('full'));
+  await app.standUntil('-3:50');
+  expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
+
+  fullDisk.mockRestore();
+  await app.standUntil('-3:49');
+
+  expect(screen.queryByText('Not saved yet')).toBeNull();
+});
+
+test('a screen that throws offers a way back to the race, which has gone on', async () => {
+  const reactLog = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await openCorral();
+  const fault = jest.spyOn(app.devices.phoneInfo, 'uses24HourClock').mockImplementation(() => {
+    throw new Error('broken');
+  });
+  await app.run({ metres: 201, finishingAt: '1:00' });
+  await app.run({ metres: 201, from: '5:00', finishingAt: '6:00' });
+  fault.mockRestore();
+  reactLog.mockRestore();
+
+  await tap('Back to Loneyard');
+
+  expect(screen.getByLabelText('Yards done: 2')).toBeOnTheScreen();
+});

@@ -1,0 +1,57 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { button, fire, openCorral, tap } from '../../../test/builders/testApp';
+
+async function openSheetAt(time) {
+  const app = await openCorral();
+  await app.waitUntil(time);
+  await tap('Quit race');
+  return app;
+}
+
+const holdFor = (duration) => userEvent.longPress(button('Hold to quit'), { duration });
+
+test('holding for over 1.5 s quits, and leads to Race over', async () => {
+  await openSheetAt('1:00');
+
+  await holdFor(1700);
+
+  expect(screen.getByText('Stopped in yard 1')).toBeOnTheScreen();
+});
+
+test('an ordinary long press does not quit', async () => {
+  const app = await openSheetAt('1:00');
+
+  await holdFor(600);
+
+  expect(app.state()).toBe('running');
+});
+
+test('a runner who cannot hold quits by an accessibility action', async () => {
+  const app = await openSheetAt('1:00');
+
+  await fire(button('Hold to quit'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
+
+  expect(app.state()).toBe('quit');
+});
+
+test('quitting before the first bell returns to an empty Home', async () => {
+  await openSheetAt('-1:00');
+
+  await fire(button('Hold to quit'), 'longPress');
+
+  expect(screen.getByText(/No runs yet/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['after 10 s', '1:00', '1:10'],
+  ['at a starting bell', '-0:02', '0:00'],
+  ['at a cutoff', '4:58', '5:00'],
+])('the sheet closes by itself %s', async (_when, openedAt, closedAt) => {
+  const app = await openSheetAt(openedAt);
+
+  await app.waitUntil(closedAt);
+
+  expect(screen.queryByText('Hold to quit')).toBeNull();
+});

@@ -1,0 +1,17 @@
+import Banner from '../../components/common/Banner';
+import { useServices } from '../../hooks/useServices';
+import { useSlice } from '../../hooks/useSlice';
+import { t } from '../../i18n';
+
+export default function UnsavedNotice() {
+  const isUnsaved = useSlice(useServices().stores.app, (app) => app.hasUnsavedChanges);
+  if (!isUnsaved) return null;
+  return (
+    <Banner
+      icon="save"
+      tone="warning"
+      title={t('common.unsaved.title')}
+      detail={t('common.unsaved.detail')}
+    />
+  );
+}
