@@ -1,0 +1,102 @@
+import { createStore } from 'zustand';
+import { phoneInfo } from '../../src/devices/phoneInfo';
+import { toasts } from '../../src/devices/toasts';
+import { timedCuesAfter } from '../../src/race/schedule';
+import { createServices, type Services } from '../../src/services/createServices';
+import type { Devices, SqlConnection } from '../../src/types/devices';
+import type { PermissionStatus } from '../../src/types/permissions';
+import { createFakeNotifications } from '../../test/fakes/fakeNotifications';
+import { createFakeProcess, type FakeProcess } from '../../test/fakes/fakeProcess';
+import { createStandInPermissions } from '../standIns/standInPermissions';
+import { controls } from './controls';
+import { devDialogs } from './devDialogs';
+import { createDevSounds } from './devSounds';
+import { createReplayedGps } from './replayedGps';
+import { report } from './reports';
+import { createWorldClock } from './worldClock';
+
+const SKIP_STOPS_BEFORE_MS = 5000;
+
+export type World = ReturnType<typeof createWorld>;
+
+/** A stand-in phone and its runner. The app is launched and killed inside it. */
+export function createWorld(sql: SqlConnection) {
+  const running = createStore<{ services: Services; process: FakeProcess } | null>(() => null);
+  const clock = createWorldClock();
+  let isTracking = false;
+  let isSkipping = false;
+
+  const notifications = createFakeNotifications(clock, false, ({ title }) =>
+    report('Notification', title),
+  );
+  const gps = createReplayedGps(clock, (fix) => {
+    if (!isTracking || controls.getState().permissions.location !== 'granted') return;
+    running.getState()?.process.locationListeners.forEach(({ onFixes }) => void onFixes([fix]));
+  });
+
+  function devicesOf(process: FakeProcess): Devices {
+    return {
+      clock: process.clock,
+      lifecycle: process.lifecycle,
+      openDatabase: async () => sql,
+      location: {
+        listen: (listener) => void process.locationListeners.push(listener),
+        start: async () => void (isTracking = true),
+        stop: async () => void (isTracking = false),
+      },
+      permissions: createStandInPermissions(
+        {
+          get: () => controls.getState().permissions,
+          set: (permissions) => controls.setState({ permissions }),
+        },
+        (page) => report('Settings', `would open the ${page} page; use the buttons above`),
+      ),
+      sounds: createDevSounds(() => isSkipping),
+      speech: { say: (text) => report('Voice', text) },
+      haptics: { pulse: async (kind) => report('Haptic', kind) },
+      notifications: {
+        ...notifications.device,
+        show: async ({ title }) => report('Notification', title),
+      },
+      dialogs: devDialogs,
+      toasts,
+      phoneInfo,
+    };
+  }
+
+  function setForeground(inForeground: boolean): void {
+    running.getState()?.process.setForeground(inForeground);
+  }
+
+  return {
+    running,
+    launch(): Services {
+      const process = createFakeProcess(clock, true);
+      const services = createServices(devicesOf(process));
+      services.stores.race.subscribe(({ live }) => live && gps.follow(live.race));
+      running.setState({ services, process });
+      return services;
+    },
+    forceQuit(): void {
+      running.getState()?.process.kill();
+      running.setState(null);
+    },
+    /** As if the runner went to the system's settings and came back. */
+    changePermissions(changes: Partial<PermissionStatus>): void {
+      setForeground(false);
+      controls.setState(({ permissions }) => ({ permissions: { ...permissions, ...changes } }));
+      setForeground(true);
+    },
+    /** Lives through the time until just before the next bell, with the phone in a pocket. */
+    async skipToBell(): Promise<void> {
+      const race = running.getState()?.services.stores.race.getState().live?.race;
+      const bell = race && timedCuesAfter(race, clock.now()).find(({ kind }) => kind === 'bell');
+      if (!bell || isSkipping) return;
+      isSkipping = true;
+      setForeground(false);
+      await clock.skipTo(bell.at - SKIP_STOPS_BEFORE_MS);
+      setForeground(true);
+      isSkipping = false;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { timerClock } from '../../src/devices/timerClock';
+import type { EpochMs } from '../../src/types/race';
+import { createVirtualClock } from '../standIns/virtualClock';
+import { controls } from './controls';
+
+const STEP_MS = 50;
+
+export type WorldClock = ReturnType<typeof createWorldClock>;
+
+/** A timer between wake-ups would make a skipped hour take a minute, so this yields to promises. */
+async function settle(): Promise<void> {
+  for (let turn = 0; turn < 20; turn++) await Promise.resolve();
+}
+
+/** A clock that keeps pace with the real one, runs faster, or skips. No wake-up is passed over. */
+export function createWorldClock() {
+  const virtual = createVirtualClock(Date.now() + controls.getState().aheadMs, settle);
+  let advancing = Promise.resolve();
+
+  function advance(extraMs: number): Promise<void> {
+    if (extraMs > 0) controls.setState(({ aheadMs }) => ({ aheadMs: aheadMs + extraMs }));
+    const target = Date.now() + controls.getState().aheadMs;
+    advancing = advancing.then(() => virtual.advanceTo(target));
+    return advancing;
+  }
+
+  async function keepPace(): Promise<void> {
+    await advance(STEP_MS * (controls.getState().clockSpeed - 1));
+    setTimeout(() => void keepPace(), STEP_MS);
+  }
+
+  void keepPace();
+  return {
+    now: virtual.now,
+    wakeAt: virtual.wakeAt,
+    utcOffsetMs: timerClock.utcOffsetMs,
+    skipTo: (at: EpochMs) => advance(at - virtual.now()),
+  };
+}
