@@ -18,6 +18,9 @@ const NOTIFICATION_SOUNDS = [
 /** Optional. Without it, Android draws a route with no map beneath. */
 const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY as string | undefined;
 
+/** Optional. Without it, choose the team for each of the three targets in Xcode. */
+const appleTeamId = process.env.APPLE_TEAM_ID as string | undefined;
+
 const config: ExpoConfig = {
   name: 'Loneyard',
   slug: 'loneyard',
@@ -30,8 +33,20 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    appleTeamId,
+    entitlements: {
+      'com.apple.developer.healthkit': true,
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    },
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      NSSupportsLiveActivities: true,
+      NSHealthUpdateUsageDescription:
+        'When you tap "Save to Health", Loneyard saves that run as a workout, with its distance and route.',
+      // Never shown, but the App Store refuses an app that links HealthKit without it.
+      NSHealthShareUsageDescription:
+        'Loneyard reads nothing from Health. It only saves the runs that you choose.',
+    },
   },
   android: {
     package: APP_ID,
@@ -102,6 +117,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withNotifeeRepository',
     './plugins/withoutBackgroundFetch',
+    '@bacons/apple-targets',
   ],
   extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
 };
