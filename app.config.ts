@@ -15,11 +15,13 @@ const NOTIFICATION_SOUNDS = [
   './assets/sounds/tracking_stopped.wav',
 ];
 
+const env: Record<string, string | undefined> = process.env;
+
 /** Optional. Without it, Android draws a route with no map beneath. */
-const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY as string | undefined;
+const androidMapsKey = env.GOOGLE_MAPS_ANDROID_KEY;
 
 /** Optional. Without it, choose the team for each of the three targets in Xcode. */
-const appleTeamId = process.env.APPLE_TEAM_ID as string | undefined;
+const appleTeamId = env.APPLE_TEAM_ID;
 
 const config: ExpoConfig = {
   name: 'Loneyard',

@@ -15,7 +15,7 @@ const exists = (path) => existsSync(join(project, path));
 
 beforeAll(() => {
   copyProjectTo(project);
-  const env = { GOOGLE_MAPS_ANDROID_KEY: 'a-maps-key' };
+  const env = { GOOGLE_MAPS_ANDROID_KEY: 'a-maps-key', APPLE_TEAM_ID: 'ATEAM12345' };
   runExpo(['prebuild', '--no-install'], { cwd: project, env });
 });
 
@@ -49,6 +49,8 @@ describe('the iOS project', () => {
     const asked = Object.keys(info()).filter((key) => key.endsWith('UsageDescription'));
 
     expect(asked.sort()).toEqual([
+      'NSHealthShareUsageDescription',
+      'NSHealthUpdateUsageDescription',
       // The development client adds this one, and strips it from a release build.
       'NSLocalNetworkUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
@@ -59,12 +61,15 @@ describe('the iOS project', () => {
   test.each([
     ['NSLocationWhenInUseUsageDescription', 'to measure each yard'],
     ['NSLocationAlwaysAndWhenInUseUsageDescription', 'if iOS closes the app'],
+    ['NSHealthUpdateUsageDescription', 'saves that run as a workout'],
+    ['NSHealthShareUsageDescription', 'reads nothing from Health'],
   ])('says why in %s', (key, reason) => {
     expect(info()[key]).toContain(reason);
   });
 
-  test('is entitled to time-sensitive notifications and nothing else', () => {
+  test('is entitled to HealthKit, time-sensitive notifications and nothing else', () => {
     expect(plist.parse(read('ios/Loneyard/Loneyard.entitlements'))).toEqual({
+      'com.apple.developer.healthkit': true,
       'com.apple.developer.usernotifications.time-sensitive': true,
     });
   });
@@ -74,8 +79,110 @@ describe('the iOS project', () => {
     expect(appResources()).toContain(`${name}.wav in Resources`);
   });
 
+  test('supports Live Activities', () => {
+    expect(info().NSSupportsLiveActivities).toBe(true);
+  });
+
   test('registers the icon font', () => {
     expect(info().UIAppFonts).toContain('Ionicons.ttf');
+  });
+});
+
+describe('the targets inside the iOS app', () => {
+  const objects = () => IOSConfig.XcodeUtils.getPbxproj(project).hash.project.objects;
+
+  function releaseSettings(targetName) {
+    const xcode = IOSConfig.XcodeUtils.getPbxproj(project);
+    const { buildSettings } = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(xcode, {
+      targetName,
+    });
+    const unquoted = Object.entries(buildSettings).map(([key, value]) => [
+      key,
+      IOSConfig.XcodeUtils.unquote(String(value)),
+    ]);
+    return Object.fromEntries(unquoted);
+  }
+
+  const plistOf = (targetName, setting) =>
+    plist.parse(read(join('ios', releaseSettings(targetName)[setting])));
+
+  test('are both embedded', () => {
+    const phases = Object.values(objects().PBXCopyFilesBuildPhase);
+    const copied = phases.flatMap(({ files = [] }) => files.map(({ comment }) => comment));
+
+    expect(copied.sort()).toEqual([
+      'LoneyardWatch.app in Embed Watch Content',
+      'LoneyardWidget.appex in Embed Foundation Extensions',
+    ]);
+  });
+
+  test.each([
+    ['LoneyardWidget', 'widget'],
+    ['LoneyardWatch', 'watch'],
+  ])('%s is compiled from targets/%s', (targetName, folder) => {
+    const target = Object.values(objects().PBXNativeTarget).find(({ name }) => name === targetName);
+
+    expect(target.fileSystemSynchronizedGroups).toMatchObject([{ comment: folder }]);
+  });
+
+  test.each(['LoneyardWidget', 'LoneyardWatch'])("%s has the app's team and version", (name) => {
+    expect(releaseSettings(name)).toMatchObject({
+      DEVELOPMENT_TEAM: 'ATEAM12345',
+      MARKETING_VERSION: version,
+    });
+  });
+
+  test('the widget runs on every iOS that the app does', () => {
+    expect(releaseSettings('LoneyardWidget')).toMatchObject({
+      PRODUCT_BUNDLE_IDENTIFIER: 'app.loneyard.widget',
+      IPHONEOS_DEPLOYMENT_TARGET: releaseSettings('Loneyard').IPHONEOS_DEPLOYMENT_TARGET,
+    });
+  });
+
+  test('the widget is a WidgetKit extension', () => {
+    expect(plistOf('LoneyardWidget', 'INFOPLIST_FILE').NSExtension).toEqual({
+      NSExtensionPointIdentifier: 'com.apple.widgetkit-extension',
+    });
+  });
+
+  test('the widget has no entitlement', () => {
+    expect(releaseSettings('LoneyardWidget')).not.toHaveProperty('CODE_SIGN_ENTITLEMENTS');
+  });
+
+  test("the watch app is the phone app's companion", () => {
+    expect(releaseSettings('LoneyardWatch')).toMatchObject({
+      SDKROOT: 'watchos',
+      PRODUCT_BUNDLE_IDENTIFIER: 'app.loneyard.watch',
+      INFOPLIST_KEY_WKCompanionAppBundleIdentifier: 'app.loneyard',
+    });
+  });
+
+  test('the watch app is entitled to HealthKit and nothing else', () => {
+    expect(plistOf('LoneyardWatch', 'CODE_SIGN_ENTITLEMENTS')).toEqual({
+      'com.apple.developer.healthkit': true,
+    });
+  });
+
+  test('the watch app has both background modes that Apple requires for taps in a workout', () => {
+    expect(plistOf('LoneyardWatch', 'INFOPLIST_FILE')).toMatchObject({
+      WKBackgroundModes: ['workout-processing'],
+      UIBackgroundModes: ['audio'],
+    });
+  });
+
+  test.each(['NSHealthUpdateUsageDescription', 'NSHealthShareUsageDescription'])(
+    'the watch app says why in %s',
+    (key) => {
+      expect(plistOf('LoneyardWatch', 'INFOPLIST_FILE')[key]).toContain('while your wrist is down');
+    },
+  );
+
+  test('the watch app has an icon', () => {
+    const iconSet = 'targets/watch/Assets.xcassets/AppIcon.appiconset';
+    const [icon] = JSON.parse(read(`${iconSet}/Contents.json`)).images;
+
+    expect(icon.platform).toBe('watchos');
+    expect(exists(`${iconSet}/${icon.filename}`)).toBe(true);
   });
 });
 

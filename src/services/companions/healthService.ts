@@ -1,13 +1,13 @@
 import { workoutsOf, workoutYard, type Workout } from '../../companions/workouts';
-import type { Database } from '../../db/database';
 import { loadWorkoutRoute, markSavedToHealth } from '../../db/health';
 import { loadYards } from '../../db/yards';
 import { t } from '../../i18n';
 import type { Stores } from '../../stores/createStores';
 import type { Devices } from '../../types/devices';
 import type { Run } from '../../types/race';
+import { createQueue } from '../../utils/queue';
 import { attempt } from '../attempt';
-import type { SaveService } from '../saveService';
+import type { Storage } from '../saveService';
 
 type OnProgress = (share: number) => void;
 
@@ -20,9 +20,10 @@ export interface HealthService {
 export function createHealthService(
   { clock, health, toasts }: Devices,
   stores: Stores,
-  { database, saves }: { database: Database; saves: SaveService },
+  { database, saves }: Storage,
 ): HealthService {
-  let lastSave = Promise.resolve();
+  // The device builds one workout at a time.
+  const inOrder = createQueue();
 
   async function write(run: Run, workouts: Workout[], onProgress: OnProgress): Promise<void> {
     const yardCount = workouts.flatMap(({ yards }) => yards).length;
@@ -67,10 +68,6 @@ export function createHealthService(
 
   return {
     isAvailable: health.isAvailable,
-    save(run, onProgress) {
-      // The device builds one workout at a time.
-      lastSave = lastSave.then(() => saveOrReport(run, onProgress));
-      return lastSave;
-    },
+    save: (run, onProgress) => inOrder(() => saveOrReport(run, onProgress)),
   };
 }
