@@ -12,13 +12,15 @@ export interface Format {
   isDefault: boolean;
 }
 
+type EndReason = 'missedCutoff' | 'quit';
+
 export interface Race {
   id: string;
   formatSnapshot: Format;
   firstBellAt: EpochMs;
   state: 'corral' | 'running' | 'finished' | 'quit';
   endedAt: EpochMs | null;
-  endReason: 'missedCutoff' | 'quit' | null;
+  endReason: EndReason | null;
   yardsCompleted: number;
   totalDistanceM: number;
   healthSavedAt: EpochMs | null;
@@ -27,6 +29,7 @@ export interface Race {
 /** A race that has ended. */
 export interface Run extends Race {
   endedAt: EpochMs;
+  endReason: EndReason;
 }
 
 export interface Yard {
