@@ -23,7 +23,7 @@ export interface Glance {
   afterBell: Face | null;
 }
 
-export interface YardClockAttributes {
+interface YardClockAttributes {
   raceId: string;
   startedAt: EpochMs;
 }
@@ -65,7 +65,7 @@ export interface WristTap {
 }
 
 /** The words that ask for a workout session, without which a watch taps only while raised. */
-export interface WristDownOffer {
+interface WristDownOffer {
   explanation: string;
   startLabel: string;
   stopLabel: string;
@@ -91,7 +91,7 @@ export interface Watch {
 }
 
 /** Health replaces a record that has the same id and a lower version. */
-export interface SyncMark {
+interface SyncMark {
   id: string;
   version: number;
 }
