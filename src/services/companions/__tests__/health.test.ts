@@ -4,8 +4,8 @@ import { launchPhone, muteWarnings, startRace } from '../../../../test/builders/
 
 const healthOf = (race) => race.phone.companions.health;
 const latestRun = (race) => race.services.stores.history.getState().runs[0];
-const save = (race, run = latestRun(race), onProgress = () => {}) =>
-  race.services.health.save(run, onProgress);
+const save = (race, onProgress = () => {}) =>
+  race.services.health.save(latestRun(race), onProgress);
 const eventsOf = (workout) => workout.yards.flatMap(({ events }) => events);
 
 async function raceWithOneYardDone() {
@@ -25,7 +25,9 @@ async function endedRace() {
 async function saveClassicRun(yardsCompleted) {
   const race = await launchPhone({ platform: 'ios' });
   const sample = { id: 'long', firstBellAt: FIRST_BELL_AT, yardsCompleted, pointsPerYard: 20 };
-  await save(race, await saveSampleRun(race.phone.sql, sample));
+  await saveSampleRun(race.phone.sql, sample);
+  await race.relaunch();
+  await save(race);
   return race;
 }
 
@@ -97,7 +99,7 @@ test('progress is reported a yard at a time', async () => {
   const race = await endedRace();
   const shares = [];
 
-  await save(race, latestRun(race), (share) => shares.push(share));
+  await save(race, (share) => shares.push(share));
 
   expect(shares).toEqual([0.5, 1]);
 });
