@@ -8,8 +8,11 @@ function phoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', `${ADAPTER_TESTS}**/*.test.ts`],
     resolver: 'react-native-worklets/jest/resolver',
+    // Its source, which is what Metro bundles: Babel finds no worklets in the compiled copy.
     moduleNameMapper: {
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],

@@ -2,8 +2,7 @@ import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
 
 export async function launchChromium(): Promise<Browser> {
-  const executablePath =
-    (process.env.CHROMIUM as string | undefined) ?? which.sync('chromium', { nothrow: true });
+  const executablePath = process.env.CHROMIUM ?? which.sync('chromium', { nothrow: true });
   if (!executablePath) {
     throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM to its executable.');
   }

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 
-const port = String(process.env.PORT ?? 8081);
+const port = process.env.PORT ?? '8081';
 const args = ['start', __dirname, '--dev-client', '--port', port];
 const env: NodeJS.ProcessEnv = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 

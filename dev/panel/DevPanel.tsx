@@ -56,6 +56,7 @@ export default function DevPanel({ world }: { world: World }) {
               isOn={isDiskFull}
               onPress={() => controls.setState({ isDiskFull: !isDiskFull })}
             />
+            <PanelButton label="Add sample runs" onPress={() => void world.addSampleRuns()} />
             <PanelButton
               label={isRunning ? 'Force-quit' : 'Open app'}
               isOn={!isRunning}

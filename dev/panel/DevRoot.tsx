@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import App from '../../App';
 import type { World } from '../world/createWorld';
+import './browser.css';
 import DevPanel from './DevPanel';
 
 export default function DevRoot({ opening }: { opening: Promise<World> }) {

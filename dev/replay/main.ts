@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { EpochMs } from '../../src/types/race';
+import { exportRace } from './exportRace';
 import { parseOptions } from './options';
 import { replayRace } from './replayRace';
 import { reportRace } from './report';
@@ -25,9 +26,13 @@ async function main(): Promise<void> {
     file,
     deliveries: readTrace(file, options.firstBellAt),
   }));
+  const { exportFolder } = options;
+  if (exportFolder !== null) mkdirSync(exportFolder, { recursive: true });
 
   for (const { file, deliveries } of traces) {
     const replayed = await replayRace(deliveries, options);
+    if (exportFolder !== null)
+      await exportRace(replayed, path.join(exportFolder, path.parse(file).name));
     const report = await reportRace(replayed.phone, options);
     console.log(JSON.stringify({ trace: path.basename(file), ...report }));
   }

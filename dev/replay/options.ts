@@ -25,10 +25,20 @@ export interface ReplayOptions {
   firstBellAt: EpochMs;
   downtimes: Downtime[];
   quitAtS: number | null;
+  exportFolder: string | null;
   traceFiles: string[];
 }
 
-const OPTION_NAMES = ['yard-m', 'interval-min', 'course', 'name', 'first-bell', 'down', 'quit-at'];
+const OPTION_NAMES = [
+  'yard-m',
+  'interval-min',
+  'course',
+  'name',
+  'first-bell',
+  'down',
+  'quit-at',
+  'export',
+];
 
 export function parseOptions(args: string[]): ReplayOptions {
   const { valuesGiven, positionals } = readArguments(args);
@@ -42,6 +52,7 @@ export function parseOptions(args: string[]): ReplayOptions {
     firstBellAt: parseFirstBell(last('first-bell') ?? '2027-01-09T08:00:00Z'),
     downtimes,
     quitAtS: quitAt === undefined ? null : parseQuitAt(quitAt, downtimes),
+    exportFolder: last('export') ?? null,
     traceFiles: positionals,
   };
 }

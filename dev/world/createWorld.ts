@@ -5,14 +5,17 @@ import { timedCuesAfter } from '../../src/race/schedule';
 import { createServices, type Services } from '../../src/services/createServices';
 import type { Devices, SqlConnection } from '../../src/types/devices';
 import type { PermissionStatus } from '../../src/types/permissions';
+import { createFakeCompanions } from '../../test/fakes/fakeCompanions';
 import { createFakeNotifications } from '../../test/fakes/fakeNotifications';
 import { createFakeProcess, type FakeProcess } from '../../test/fakes/fakeProcess';
 import { createStandInPermissions } from '../standIns/standInPermissions';
 import { controls } from './controls';
 import { devDialogs } from './devDialogs';
+import { devSharing } from './devSharing';
 import { createDevSounds } from './devSounds';
 import { createReplayedGps } from './replayedGps';
 import { report } from './reports';
+import { saveSampleHistory } from './sampleHistory';
 import { createWorldClock } from './worldClock';
 
 const SKIP_STOPS_BEFORE_MS = 5000;
@@ -29,6 +32,7 @@ export function createWorld(sql: SqlConnection) {
   const notifications = createFakeNotifications(clock, false, ({ title }) =>
     report('Notification', title),
   );
+  const companions = createFakeCompanions({ hasHealth: true, onReceive: report });
   const gps = createReplayedGps(clock, (fix) => {
     if (!isTracking || controls.getState().permissions.location !== 'granted') return;
     running.getState()?.process.locationListeners.forEach(({ onFixes }) => void onFixes([fix]));
@@ -61,6 +65,8 @@ export function createWorld(sql: SqlConnection) {
       dialogs: devDialogs,
       toasts,
       phoneInfo,
+      ...devSharing,
+      ...companions.devices,
     };
   }
 
@@ -68,18 +74,27 @@ export function createWorld(sql: SqlConnection) {
     running.getState()?.process.setForeground(inForeground);
   }
 
+  function launch(): Services {
+    const process = createFakeProcess(clock, true);
+    const services = createServices(devicesOf(process));
+    services.stores.race.subscribe(({ live }) => live && gps.follow(live.race));
+    running.setState({ services, process });
+    return services;
+  }
+
+  function forceQuit(): void {
+    running.getState()?.process.kill();
+    running.setState(null);
+  }
+
   return {
     running,
-    launch(): Services {
-      const process = createFakeProcess(clock, true);
-      const services = createServices(devicesOf(process));
-      services.stores.race.subscribe(({ live }) => live && gps.follow(live.race));
-      running.setState({ services, process });
-      return services;
-    },
-    forceQuit(): void {
-      running.getState()?.process.kill();
-      running.setState(null);
+    launch,
+    forceQuit,
+    /** The app is closed meanwhile, so that it neither shares a transaction nor misses the runs. */
+    async addSampleRuns(): Promise<void> {
+      forceQuit();
+      await saveSampleHistory(sql, clock.now()).finally(launch);
     },
     /** As if the runner went to the system's settings and came back. */
     changePermissions(changes: Partial<PermissionStatus>): void {

@@ -1,4 +1,5 @@
 import type { SqlConnection } from '../types/devices';
+import { createQueue } from '../utils/queue';
 import { MIGRATIONS } from './migrations';
 
 export type Job<Result> = (sql: SqlConnection) => Promise<Result>;
@@ -29,7 +30,7 @@ export function createDatabase(
 ): Database {
   let connection: SqlConnection | null = null;
   let isMigrated = false;
-  let lastJob: Promise<unknown> = Promise.resolve();
+  const inOrder = createQueue();
 
   async function connect(): Promise<SqlConnection> {
     connection ??= await open();
@@ -39,9 +40,7 @@ export function createDatabase(
   }
 
   function run<Result>(job: Job<Result>): Promise<Result> {
-    const result = lastJob.then(connect).then(job);
-    lastJob = result.catch(() => undefined);
-    return result;
+    return inOrder(() => connect().then(job));
   }
 
   return { run, write: (job) => run((sql) => inTransaction(sql, job)) };

@@ -72,5 +72,12 @@ export const MIGRATIONS = [
     PRIMARY KEY (race_key, yard_index, sequence),
     FOREIGN KEY (race_key, yard_index) REFERENCES yards ON DELETE CASCADE
   ) WITHOUT ROWID;
+
+  CREATE TABLE analytics_events (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    install_id TEXT NOT NULL,
+    at INTEGER NOT NULL,
+    event TEXT NOT NULL
+  );
   `,
 ];

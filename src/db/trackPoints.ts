@@ -35,3 +35,11 @@ export function loadRoutePoints(sql: SqlConnection, yard: Yard): Promise<RoutePo
     [yard.raceId, yard.index],
   );
 }
+
+export async function countRoutePoints(sql: SqlConnection, raceId: string): Promise<number> {
+  const [row] = await sql.getAllAsync<{ count: number }>(
+    `SELECT count(*) AS count FROM track_points WHERE race_key = ${RACE_KEY} AND accepted`,
+    [raceId],
+  );
+  return row?.count ?? 0;
+}

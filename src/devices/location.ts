@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { t } from '../i18n';
 import type { LocationSource } from '../types/devices';
 import type { Fix } from '../types/race';
-import { createCallQueue } from './callQueue';
+import { createQueue } from '../utils/queue';
 
 /** The system keeps this name across launches and updates. */
 const TASK_NAME = 'race-tracking';
@@ -47,7 +47,7 @@ function toFix({ timestamp, coords }: Location.LocationObject): Fix {
 }
 
 // A stop takes two native calls, and a start that slipped between them would be undone.
-const inOrder = createCallQueue();
+const inOrder = createQueue();
 
 export const location: LocationSource = {
   listen(listener) {

@@ -3,7 +3,7 @@ import { t } from '../i18n';
 import type { BookedCueKind } from '../types/cues';
 import type { Booking, Notice, Notifications } from '../types/devices';
 import { CUE_SOUNDS } from '../utils/cueSounds';
-import { createCallQueue } from './callQueue';
+import { createQueue } from '../utils/queue';
 import {
   AlarmType,
   AndroidCategory,
@@ -89,7 +89,7 @@ async function cancel(ids: string[]): Promise<void> {
   await waitForStore((storedIds) => !storedIds.some((id) => ids.includes(id)));
 }
 
-const inOrder = createCallQueue();
+const inOrder = createQueue();
 
 export const notifications: Notifications = {
   firesByLocalTime: Platform.OS === 'ios',

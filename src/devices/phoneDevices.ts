@@ -1,8 +1,10 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { Devices } from '../types/devices';
 import { clock } from './clock';
+import { companionDevices } from './companions';
 import { openDatabase } from './database';
 import { dialogs } from './dialogs';
+import { files } from './files';
 import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
 import { location } from './location';
@@ -10,9 +12,13 @@ import { notifee } from './notificationLibrary';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { phoneInfo } from './phoneInfo';
+import { sharing } from './sharing';
+import { snapshots } from './snapshots';
 import { sounds } from './sounds';
 import { speech } from './speech';
+import { streetMapIfUsable } from './StreetMap';
 import { toasts } from './toasts';
+import { createUploader } from './uploader';
 
 /** Call once, while the entry file loads. */
 export function createPhoneDevices(): Devices {
@@ -33,5 +39,11 @@ export function createPhoneDevices(): Devices {
     toasts,
     dialogs,
     phoneInfo,
+    files,
+    sharing,
+    snapshots,
+    uploader: createUploader(process.env.EXPO_PUBLIC_ANALYTICS_URL),
+    StreetMap: streetMapIfUsable(),
+    ...companionDevices,
   };
 }

@@ -1,13 +1,27 @@
 import { createInstance } from 'i18next';
 import common from './en/common.json';
+import companions from './en/companions.json';
 import cues from './en/cues.json';
 import format from './en/format.json';
 import home from './en/home.json';
 import permissions from './en/permissions.json';
 import race from './en/race.json';
+import runs from './en/runs.json';
+import settings from './en/settings.json';
 import system from './en/system.json';
 
-const translation = { common, cues, format, home, permissions, race, system };
+const translation = {
+  common,
+  companions,
+  cues,
+  format,
+  home,
+  permissions,
+  race,
+  runs,
+  settings,
+  system,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -5,6 +5,9 @@ import { useServices } from '../hooks/useServices';
 import { useStillMotion } from '../hooks/useStillMotion';
 import HomeScreen from '../screens/home/HomeScreen';
 import RaceScreen from '../screens/race/RaceScreen';
+import HistoryScreen from '../screens/runs/HistoryScreen';
+import PastRunScreen from '../screens/runs/PastRunScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import FormatSetupScreen from '../screens/setup/FormatSetupScreen';
 import PermissionsScreen from '../screens/setup/PermissionsScreen';
 import { RACE_STACK, type Routes } from './routes';
@@ -26,6 +29,9 @@ export default function ScreenStack() {
         <Stack.Screen name="FormatSetup" component={FormatSetupScreen} />
         <Stack.Screen name="Permissions" component={PermissionsScreen} />
         <Stack.Screen name="Race" component={RaceScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="PastRun" component={PastRunScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,6 +6,9 @@ export type Routes = {
   Permissions: undefined;
   /** Corral, Running or Race over, as the race stands. */
   Race: undefined;
+  History: undefined;
+  PastRun: { runId: string };
+  Settings: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

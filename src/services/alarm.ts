@@ -11,14 +11,9 @@ export function createAlarm(clock: Clock, callback: () => void): Alarm {
   let cancel: Cancel | undefined;
   return {
     setFor(at) {
-      // The new one goes in first, so Android's wake lock is never let go in between.
-      const cancelPrevious = cancel;
-      cancel = clock.wakeAt(at, callback);
-      cancelPrevious?.();
-    },
-    clear() {
       cancel?.();
-      cancel = undefined;
+      cancel = clock.wakeAt(at, callback);
     },
+    clear: () => cancel?.(),
   };
 }

@@ -1,10 +1,15 @@
 import { createDatabase } from '../db/database';
 import { createStores } from '../stores/createStores';
 import type { Devices } from '../types/devices';
+import { createAnalyticsService } from './analyticsService';
 import { createBackupService } from './backupService';
+import { followRace } from './companions/followRace';
+import { createHealthService } from './companions/healthService';
 import { createCueService } from './cueService';
+import { createEraseService } from './eraseService';
+import { createExportService } from './exportService';
 import { createFormatService } from './formatService';
-import { logEndedRaces } from './historyService';
+import { createHistoryService } from './historyService';
 import { createLaunchService } from './launchService';
 import { watchForLostLocation } from './locationWatch';
 import { createPermissionService } from './permissionService';
@@ -31,7 +36,14 @@ export function createServices(devices: Devices) {
   const race = createRaceService(devices, stores, { saves, cues, backups, permissions });
   const launch = createLaunchService(devices, stores, { database, race, settings, tracking });
   watchForLostLocation(devices, stores, { permissions, cues });
-  logEndedRaces(stores);
+  followRace(devices, stores);
+
+  const storage = { database, saves };
+  const history = createHistoryService(devices, stores, storage);
+  const analytics = createAnalyticsService(devices, stores, storage);
+  const exporter = createExportService(devices, storage, analytics);
+  const health = createHealthService(devices, stores, storage);
+  const eraser = createEraseService(devices, stores, storage);
 
   function returnToForeground(): void {
     void permissions.refresh();
@@ -62,10 +74,15 @@ export function createServices(devices: Devices) {
     formats,
     settings,
     permissions,
+    history,
+    exporter,
+    health,
+    eraser,
     clock,
     toasts,
     dialogs,
     phoneInfo,
+    StreetMap: devices.StreetMap,
     hideSplash: lifecycle.hideSplash,
   };
 }

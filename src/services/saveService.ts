@@ -2,6 +2,7 @@ import type { Database, Job } from '../db/database';
 import { t } from '../i18n';
 import type { Stores } from '../stores/createStores';
 import type { Devices } from '../types/devices';
+import { createQueue } from '../utils/queue';
 import { createAlarm } from './alarm';
 import { attempt } from './attempt';
 
@@ -12,6 +13,12 @@ export interface SaveService {
   /** Resolves to whether everything so far is saved. Never rejects. */
   save: (job: Job<void>) => Promise<boolean>;
   flush: () => Promise<boolean>;
+  forgetUnsaved: () => Promise<void>;
+}
+
+export interface Storage {
+  database: Database;
+  saves: SaveService;
 }
 
 export function createSaveService(
@@ -21,7 +28,7 @@ export function createSaveService(
 ): SaveService {
   const unsaved: Job<void>[] = [];
   const retry = createAlarm(clock, () => void flush());
-  let lastFlush = Promise.resolve(true);
+  const inOrder = createQueue();
 
   async function writeUnsaved(): Promise<void> {
     for (let job = unsaved[0]; job; job = unsaved[0]) {
@@ -42,8 +49,7 @@ export function createSaveService(
   }
 
   function flush(): Promise<boolean> {
-    lastFlush = lastFlush.then(() => attempt('save', writeUnsaved)).then(report);
-    return lastFlush;
+    return inOrder(() => attempt('save', writeUnsaved).then(report));
   }
 
   return {
@@ -52,5 +58,10 @@ export function createSaveService(
       return flush();
     },
     flush,
+    forgetUnsaved: () =>
+      inOrder(async () => {
+        unsaved.length = 0;
+        report(true);
+      }),
   };
 }

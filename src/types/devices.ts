@@ -1,7 +1,9 @@
+import type { CompanionDevices } from './companions';
 import type { BookedCueKind, PlayedCueKind } from './cues';
 import type { PermissionStatus, SettingsPage } from './permissions';
 import type { EpochMs, Fix } from './race';
 import type { Unit } from './settings';
+import type { SharingDevices } from './sharing';
 
 export type Cancel = () => void;
 
@@ -119,7 +121,7 @@ export interface PhoneInfo {
 }
 
 /** Everything that the phone does for the app. An entry hands these to `createServices`. */
-export interface Devices {
+export interface Devices extends SharingDevices, CompanionDevices {
   clock: Clock;
   openDatabase: () => Promise<SqlConnection>;
   location: LocationSource;

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { createMemoryFiles } from '../../dev/standIns/memoryFiles';
 import { ALL_GRANTED, createStandInPermissions } from '../../dev/standIns/standInPermissions';
+import { createStandInUploader } from '../../dev/standIns/standInUploader';
 import { createServices, type Services } from '../../src/services/createServices';
+import type { QueuedEvent } from '../../src/types/analytics';
 import type { CueKind } from '../../src/types/cues';
 import type { Clock, Devices, SqlConnection } from '../../src/types/devices';
 import type { SettingsPage } from '../../src/types/permissions';
 import type { EpochMs, Fix } from '../../src/types/race';
 import type { Unit } from '../../src/types/settings';
+import { createFakeCompanions } from './fakeCompanions';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeProcess, type FakeProcess } from './fakeProcess';
 import { settle } from './nodeClock';
@@ -53,12 +57,16 @@ export function createFakePhone(options: PhoneOptions) {
     toasts: [] as string[],
     questions: [] as string[],
     settingsPages: [] as SettingsPage[],
+    shared: [] as { name: string; mimeType: string; bytes: Buffer }[],
+    uploaded: [] as QueuedEvent[],
   };
   const hear = (kind: CueKind, by: HeardCue['by']) =>
     void log.heard.push({ at: clock.now(), kind, by });
   const notifications = createFakeNotifications(clock, platform === 'ios', ({ kind }) =>
     hear(kind, 'notification'),
   );
+  const companions = createFakeCompanions({ hasHealth: platform === 'ios' });
+  const files = createMemoryFiles();
 
   function devicesOf({ clock, lifecycle, locationListeners }: FakeProcess): Devices {
     return {
@@ -85,6 +93,16 @@ export function createFakePhone(options: PhoneOptions) {
           return state.confirms;
         },
       },
+      files: files.device,
+      sharing: {
+        async share(name, mimeType) {
+          log.shared.push({ name, mimeType, bytes: Buffer.concat(files.contents.get(name) ?? []) });
+        },
+      },
+      snapshots: { capturePng: async () => Buffer.from('a picture') },
+      uploader: createStandInUploader((event) => log.uploaded.push(event)),
+      StreetMap: null,
+      ...companions.devices,
       phoneInfo: {
         newId: randomUUID,
         regionUnit: () => regionUnit,
@@ -98,6 +116,8 @@ export function createFakePhone(options: PhoneOptions) {
     state,
     log,
     notifications,
+    companions,
+    files,
     sql,
     async launch({ inForeground = true, ...launch }: LaunchOptions = {}): Promise<RunningApp> {
       process = createFakeProcess(clock, inForeground);

@@ -37,3 +37,6 @@ const styles = StyleSheet.create({
   },
   footer: { gap: space.medium, paddingHorizontal: space.gutter, paddingVertical: space.medium },
 });
+
+/** For a screen that scrolls with a list of its own. */
+export const pageContent = styles.content;

@@ -8,6 +8,7 @@ jest.mock('expo-audio', () => ({}));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-task-manager', () => ({}));
+jest.mock('react-native-maps', () => ({}));
 
 beforeEach(() => jest.clearAllMocks());
 

@@ -1,21 +1,24 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/common/AppText';
 import EmptyNote from '../../components/common/EmptyNote';
+import IconButton from '../../components/common/IconButton';
 import Page from '../../components/common/Page';
 import PillButton from '../../components/common/PillButton';
+import SectionTitle from '../../components/common/SectionTitle';
+import Tappable from '../../components/common/Tappable';
 import Wordmark from '../../components/common/Wordmark';
 import BestCard from '../../components/home/BestCard';
 import RunCard from '../../components/runs/RunCard';
 import { usePalette } from '../../hooks/usePalette';
+import { usePersonalBest } from '../../hooks/useRuns';
 import { useServices } from '../../hooks/useServices';
 import { useSlice } from '../../hooks/useSlice';
 import { useUnit } from '../../hooks/useUnit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { hasEnded, isUnderWay } from '../../race/liveRace';
-import { personalBest } from '../../race/personalBest';
 import { space } from '../../theme/measures';
+import { runSummary } from '../../utils/runText';
 import UnsavedNotice from '../notices/UnsavedNotice';
 
 export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
@@ -23,7 +26,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const palette = usePalette();
   const unit = useUnit();
   const lastRun = useSlice(stores.history, ({ runs }) => runs[0]);
-  const best = useSlice(stores.history, ({ runs }) => personalBest(runs));
+  const best = usePersonalBest();
   const isRacing = useSlice(stores.race, ({ live }) => isUnderWay(live));
   const isRaceOver = useSlice(stores.race, ({ live }) => live !== null && hasEnded(live.race));
 
@@ -39,6 +42,16 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           <View style={styles.wordmark}>
             <Wordmark color={palette.text} />
           </View>
+          <IconButton
+            icon="time-outline"
+            label={t('runs.history')}
+            onPress={() => navigation.navigate('History')}
+          />
+          <IconButton
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
         </View>
       }
     >
@@ -65,10 +78,13 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       />
       {lastRun && (
         <>
-          <AppText role="heading" variant="section" tone="quiet" style={styles.section}>
-            {t('home.lastRun')}
-          </AppText>
-          <RunCard run={lastRun} unit={unit} />
+          <SectionTitle text={t('home.lastRun')} />
+          <Tappable
+            label={runSummary(lastRun, unit)}
+            onPress={() => navigation.navigate('PastRun', { runId: lastRun.id })}
+          >
+            <RunCard run={lastRun} unit={unit} />
+          </Tappable>
         </>
       )}
     </Page>
@@ -84,5 +100,4 @@ const styles = StyleSheet.create({
     paddingRight: space.medium,
   },
   wordmark: { flex: 1 },
-  section: { marginTop: space.medium },
 });

@@ -3,19 +3,19 @@ import AppText from '../../components/common/AppText';
 import Page from '../../components/common/Page';
 import PillButton from '../../components/common/PillButton';
 import RunOutcome from '../../components/runs/RunOutcome';
+import { usePersonalBest } from '../../hooks/useRuns';
 import { useServices } from '../../hooks/useServices';
-import { useSlice } from '../../hooks/useSlice';
 import { useUnit } from '../../hooks/useUnit';
 import { t } from '../../i18n';
-import { personalBest } from '../../race/personalBest';
 import { space } from '../../theme/measures';
 import type { Run } from '../../types/race';
 import UnsavedNotice from '../notices/UnsavedNotice';
+import RunActions from '../runs/RunActions';
 
 export default function RaceOverScreen({ run }: { run: Run }) {
-  const { stores, race } = useServices();
+  const { race } = useServices();
   const unit = useUnit();
-  const isBest = useSlice(stores.history, ({ runs }) => personalBest(runs)?.id === run.id);
+  const isBest = usePersonalBest()?.id === run.id;
 
   return (
     <Page footer={<PillButton look="orange" label={t('race.over.done')} onPress={race.close} />}>
@@ -24,6 +24,7 @@ export default function RaceOverScreen({ run }: { run: Run }) {
       </AppText>
       <UnsavedNotice />
       <RunOutcome run={run} unit={unit} honour={isBest ? t('race.over.newBest') : null} />
+      <RunActions run={run} />
     </Page>
   );
 }

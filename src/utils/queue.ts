@@ -1,12 +1,10 @@
-type Call = () => Promise<unknown>;
-
 /** Runs calls one at a time, in the order made. A failure reaches only its own caller. */
-export function createCallQueue(): (call: Call) => Promise<void> {
+export function createQueue() {
   let previous: Promise<unknown> = Promise.resolve();
 
-  return async (call) => {
+  return function inOrder<Result>(call: () => Promise<Result>): Promise<Result> {
     const result = previous.then(call, call);
     previous = result;
-    await result;
+    return result;
   };
 }

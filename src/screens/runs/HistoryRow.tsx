@@ -1,0 +1,34 @@
+import DeletableRow from '../../components/runs/DeletableRow';
+import RunCard from '../../components/runs/RunCard';
+import { useServices } from '../../hooks/useServices';
+import { useUnit } from '../../hooks/useUnit';
+import { t } from '../../i18n';
+import type { Run } from '../../types/race';
+import { runSummary } from '../../utils/runText';
+
+interface HistoryRowProps {
+  run: Run;
+  isPinned?: boolean;
+  onOpen: (run: Run) => void;
+}
+
+export default function HistoryRow({ run, isPinned = false, onOpen }: HistoryRowProps) {
+  const { history, dialogs } = useServices();
+  const unit = useUnit();
+  const summary = runSummary(run, unit);
+
+  async function confirmDelete(): Promise<void> {
+    const question = t('runs.delete', { returnObjects: true, summary });
+    if (await dialogs.confirm(question)) await history.remove(run);
+  }
+
+  return (
+    <DeletableRow
+      label={isPinned ? `${t('common.personalBest')}: ${summary}` : summary}
+      onPress={() => onOpen(run)}
+      onDelete={() => void confirmDelete()}
+    >
+      <RunCard run={run} unit={unit} />
+    </DeletableRow>
+  );
+}

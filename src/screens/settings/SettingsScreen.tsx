@@ -1,0 +1,82 @@
+import AppText from '../../components/common/AppText';
+import type { IconName } from '../../components/common/Icon';
+import IconRow from '../../components/common/IconRow';
+import Page from '../../components/common/Page';
+import RowsCard from '../../components/common/RowsCard';
+import SectionTitle from '../../components/common/SectionTitle';
+import Tappable from '../../components/common/Tappable';
+import TopBar from '../../components/common/TopBar';
+import UnitSwitch from '../../components/common/UnitSwitch';
+import SwitchRow from '../../components/settings/SwitchRow';
+import VolumeRow from '../../components/settings/VolumeRow';
+import { useServices } from '../../hooks/useServices';
+import { useSlice } from '../../hooks/useSlice';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { isUnderWay } from '../../race/liveRace';
+import UnsavedNotice from '../notices/UnsavedNotice';
+
+export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { stores, settings, eraser, dialogs, phoneInfo } = useServices();
+  const current = useSlice(stores.settings, (state) => state);
+  const isRacing = useSlice(stores.race, ({ live }) => isUnderWay(live));
+
+  async function confirmDeleteAll(): Promise<void> {
+    const question = t('settings.confirmDelete', { returnObjects: true });
+    if (await dialogs.confirm(question)) await eraser.deleteAllData();
+  }
+
+  const switchFor = (name: 'voice' | 'haptics' | 'analytics', icon: IconName) => (
+    <SwitchRow
+      icon={icon}
+      title={t(`settings.${name}.title`)}
+      detail={t(`settings.${name}.detail`)}
+      isOn={current[name]}
+      onChange={(isOn) => settings.change({ [name]: isOn })}
+    />
+  );
+
+  return (
+    <Page top={<TopBar title={t('settings.title')} onBack={() => navigation.goBack()} />}>
+      <UnsavedNotice />
+      <SectionTitle text={t('settings.display')} />
+      <RowsCard>
+        <IconRow
+          icon="speedometer"
+          title={t('settings.units')}
+          control={
+            <UnitSwitch chosen={current.unit} onChoose={(unit) => settings.change({ unit })} />
+          }
+        />
+      </RowsCard>
+
+      <SectionTitle text={t('settings.cues')} />
+      <RowsCard>
+        {switchFor('voice', 'chatbubble')}
+        {switchFor('haptics', 'phone-portrait')}
+        <VolumeRow volume={current.volume} onChange={(volume) => settings.change({ volume })} />
+      </RowsCard>
+
+      <SectionTitle text={t('settings.data')} />
+      <RowsCard>
+        {switchFor('analytics', 'stats-chart')}
+        <Tappable
+          label={t('settings.deleteAll')}
+          disabled={isRacing}
+          onPress={() => void confirmDeleteAll()}
+        >
+          <IconRow
+            icon="trash"
+            tone="error"
+            title={t('settings.deleteAll')}
+            detail={isRacing ? t('settings.notDuringRace') : undefined}
+          />
+        </Tappable>
+      </RowsCard>
+
+      <AppText variant="caption" tone="quiet" centred>
+        {t('settings.version', { version: phoneInfo.appVersion })}
+      </AppText>
+    </Page>
+  );
+}

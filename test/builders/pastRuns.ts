@@ -1,0 +1,19 @@
+import { saveSampleRun } from '../../dev/standIns/sampleRun';
+import { aFormat } from './records';
+import { launchPhone } from './testRace';
+
+/** A phone whose history holds a run of so many 200 m yards on 1, 2, 3... January 2027. */
+export async function phoneWithRuns(yardCounts, options) {
+  const race = await launchPhone(options);
+  for (const [index, yardsCompleted] of yardCounts.entries()) {
+    await saveSampleRun(race.phone.sql, {
+      id: `run-${index + 1}`,
+      firstBellAt: new Date(2027, 0, index + 1, 12).getTime(),
+      yardsCompleted,
+      format: aFormat(),
+      pointsPerYard: 20,
+    });
+  }
+  await race.relaunch();
+  return race;
+}
