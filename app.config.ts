@@ -48,6 +48,9 @@ const config: ExpoConfig = {
       // Never shown, but the App Store refuses an app that links HealthKit without it.
       NSHealthShareUsageDescription:
         'Loneyard reads nothing from Health. It only saves the runs that you choose.',
+      // The share sheet's "Save Image" runs as this app, and can crash it without this text.
+      NSPhotoLibraryAddUsageDescription:
+        'When you choose "Save Image", Loneyard adds your result card to Photos.',
     },
   },
   android: {
@@ -85,7 +88,9 @@ const config: ExpoConfig = {
           'With "Always", Loneyard can go on measuring your yard if iOS closes the app in the middle of a race. It never uses your location between races.',
         // Only iOS 10 and earlier read this text.
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown, but expo-location links Core Motion, so the App Store demands it.
+        motionUsagePermission:
+          'Loneyard reads no motion or fitness data. It measures each yard with GPS alone.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

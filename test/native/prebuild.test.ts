@@ -45,7 +45,7 @@ describe('the iOS project', () => {
     expect(info().UIBackgroundModes.sort()).toEqual(['audio', 'location']);
   });
 
-  test('asks for no permission that it does not use', () => {
+  test('declares only the permissions that it uses or that the App Store demands', () => {
     const asked = Object.keys(info()).filter((key) => key.endsWith('UsageDescription'));
 
     expect(asked.sort()).toEqual([
@@ -55,6 +55,8 @@ describe('the iOS project', () => {
       'NSLocalNetworkUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
     ]);
   });
 
@@ -63,6 +65,8 @@ describe('the iOS project', () => {
     ['NSLocationAlwaysAndWhenInUseUsageDescription', 'if iOS closes the app'],
     ['NSHealthUpdateUsageDescription', 'saves that run as a workout'],
     ['NSHealthShareUsageDescription', 'reads nothing from Health'],
+    ['NSMotionUsageDescription', 'reads no motion or fitness data'],
+    ['NSPhotoLibraryAddUsageDescription', 'adds your result card to Photos'],
   ])('says why in %s', (key, reason) => {
     expect(info()[key]).toContain(reason);
   });
