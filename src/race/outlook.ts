@@ -7,7 +7,9 @@ export function expectedRestMs(live: LiveRace, now: EpochMs): number | null {
   const yard = activeYard(live);
   const currentMps = speedMps(live.odometer, now);
   if (!yard || currentMps === null) return null;
-  return yard.cutoffAt - now - (metresToGo(live) / currentMps) * 1000;
+  // From the last fix, as the distance is. From now, it would flicker between fixes.
+  const measuredAt = live.lastUsableFixAt ?? now;
+  return yard.cutoffAt - measuredAt - (metresToGo(live) / currentMps) * 1000;
 }
 
 export function slowestSpeedMps(format: Pick<Format, 'yardDistanceM' | 'intervalSec'>): number {

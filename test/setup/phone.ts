@@ -1,4 +1,9 @@
+import { setDisplay } from '../builders/display';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's own display has text at 200%.
+beforeEach(() => setDisplay());

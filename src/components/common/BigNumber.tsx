@@ -54,4 +54,7 @@ export default function BigNumber({
   );
 }
 
-const styles = StyleSheet.create({ room: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  // As high as a figure at full size, so that one which has shrunk stays level with its neighbours.
+  room: { alignSelf: 'stretch', minHeight: 26, justifyContent: 'flex-end' },
+});

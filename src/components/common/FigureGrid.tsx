@@ -23,6 +23,6 @@ export default function FigureGrid({ children }: { children: ReactNode }) {
 const stylesFor = (palette: Palette) =>
   StyleSheet.create({
     grid: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: space.large },
-    cell: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: space.tight },
+    cell: { flex: 1, paddingHorizontal: space.tight },
     divided: { borderLeftWidth: 1, borderLeftColor: palette.cardBorder },
   });

@@ -1,4 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+import { useLargeText } from '../../hooks/useLargeText';
 import { usePalette } from '../../hooks/usePalette';
 import type { Palette } from '../../theme/palettes';
 
@@ -12,5 +13,6 @@ interface IconProps {
 
 /** Hidden from screen readers: words beside it, or its button's label, say the same. */
 export default function Icon({ name, tone = 'text', size = 20 }: IconProps) {
-  return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+  const growth = useLargeText() ? 1.4 : 1;
+  return <Ionicons name={name} size={size * growth} color={usePalette()[tone]} aria-hidden />;
 }

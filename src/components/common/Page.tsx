@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { space } from '../../theme/measures';
 import PageFrame from './PageFrame';
 
@@ -10,19 +11,22 @@ interface PageProps {
   children: ReactNode;
 }
 
-/** A screen whose middle scrolls. */
+/** A screen whose middle scrolls. With large text all of it does, or no middle would be left. */
 export default function Page({ top, footer, scrollRef, children }: PageProps) {
+  const scrollsWhole = useLargeText();
   return (
     <PageFrame>
-      {top}
+      {!scrollsWhole && top}
       <ScrollView
         ref={scrollRef}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
+        {scrollsWhole && <View style={styles.fullWidth}>{top}</View>}
         {children}
+        {scrollsWhole && footer}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {!scrollsWhole && footer && <View style={styles.footer}>{footer}</View>}
     </PageFrame>
   );
 }
@@ -35,7 +39,8 @@ const styles = StyleSheet.create({
     paddingTop: space.tight,
     paddingBottom: space.medium,
   },
-  footer: { gap: space.medium, paddingHorizontal: space.gutter, paddingVertical: space.medium },
+  fullWidth: { marginHorizontal: -space.gutter },
+  footer: { paddingHorizontal: space.gutter, paddingVertical: space.medium },
 });
 
 /** For a screen that scrolls with a list of its own. */

@@ -3,14 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme/measures';
 
 interface SideBySideProps {
-  /** The width that each child needs at ordinary text size. */
-  leastWidth: number;
+  /** Makes the columns equal, each at least this wide at ordinary text size. */
+  leastWidth?: number;
   children: ReactNode;
 }
 
-/** Equal columns that stack when the screen is too narrow or the text too large. */
+/** Columns that stack when the screen is too narrow or the text too large. */
 export default function SideBySide({ leastWidth, children }: SideBySideProps) {
-  const flexBasis = leastWidth * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = leastWidth ? leastWidth * fontScale : 'auto';
   return (
     <View style={styles.row}>
       {Children.map(

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { t } from '../../i18n';
 import { space, TOUCH_TARGET } from '../../theme/measures';
 import AppText from './AppText';
@@ -12,11 +13,17 @@ interface TopBarProps {
 }
 
 export default function TopBar({ onBack, title, children }: TopBarProps) {
+  const isCentred = !useLargeText();
   return (
     <View style={styles.bar}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
       {title && (
-        <AppText role="heading" variant="title" centred style={styles.title}>
+        <AppText
+          role="heading"
+          variant="title"
+          centred={isCentred}
+          style={isCentred && styles.balanced}
+        >
           {title}
         </AppText>
       )}
@@ -27,5 +34,5 @@ export default function TopBar({ onBack, title, children }: TopBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', padding: space.tight },
-  title: { flex: 1, marginRight: TOUCH_TARGET },
+  balanced: { flex: 1, marginRight: TOUCH_TARGET },
 });

@@ -29,8 +29,9 @@ export default function BestCard({ best, unit }: BestCardProps) {
             unit={t('common.yardUnit', { count: best.yardsCompleted })}
           />
           <AppText variant="figure">{distanceWithUnit(completedDistanceM(best), unit)}</AppText>
-          <AppText tone="quiet">
-            {best.formatSnapshot.name} · {dateText(best.firstBellAt)}
+          <AppText tone="quiet">{best.formatSnapshot.name}</AppText>
+          <AppText variant="caption" tone="quiet">
+            {dateText(best.firstBellAt)}
           </AppText>
         </>
       ) : (

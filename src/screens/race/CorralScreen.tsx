@@ -36,13 +36,9 @@ export default function CorralScreen() {
       </FigureGrid>
       {yardsDone === 0 && (
         <>
-          <SideBySide leastWidth={130}>
+          <SideBySide>
             <PillButton label={t('race.startInOneMinute')} onPress={race.startInOneMinute} />
-            <PillButton
-              icon="notifications"
-              label={t('race.testBell')}
-              onPress={() => void cues.testBell()}
-            />
+            <PillButton label={t('race.testBell')} onPress={() => void cues.testBell()} />
           </SideBySide>
           <AppText variant="caption" tone="quiet" centred>
             {t('race.testBellHint')}
