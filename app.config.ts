@@ -15,13 +15,11 @@ const NOTIFICATION_SOUNDS = [
   './assets/sounds/tracking_stopped.wav',
 ];
 
-const env: Record<string, string | undefined> = process.env;
-
 /** Optional. Without it, Android draws a route with no map beneath. */
-const androidMapsKey = env.GOOGLE_MAPS_ANDROID_KEY;
+const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 /** Optional. Without it, choose the team for each of the three targets in Xcode. */
-const appleTeamId = env.APPLE_TEAM_ID;
+const appleTeamId = process.env.APPLE_TEAM_ID;
 
 const config: ExpoConfig = {
   name: 'Loneyard',
@@ -83,7 +81,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Loneyard uses your precise location during a race to measure each yard. Your route stays on this phone unless you export it.',
+          'Loneyard uses your precise location during a race to measure each yard. It sends your route to no one.',
         locationAlwaysAndWhenInUsePermission:
           'With "Always", Loneyard can go on measuring your yard if iOS closes the app in the middle of a race. It never uses your location between races.',
         // Only iOS 10 and earlier read this text.

@@ -28,6 +28,7 @@ export function createWorld(sql: SqlConnection) {
   const clock = createWorldClock();
   let isTracking = false;
   let isSkipping = false;
+  let lastWrite: Promise<void> | undefined;
 
   const notifications = createFakeNotifications(clock, false, ({ title }) =>
     report('Notification', title),
@@ -35,14 +36,19 @@ export function createWorld(sql: SqlConnection) {
   const companions = createFakeCompanions({ hasHealth: true, onReceive: report });
   const gps = createReplayedGps(clock, (fix) => {
     if (!isTracking || controls.getState().permissions.location !== 'granted') return;
-    running.getState()?.process.locationListeners.forEach(({ onFixes }) => void onFixes([fix]));
+    const listener = running.getState()?.process.locationListeners[0];
+    if (listener) lastWrite = listener.onFixes([fix]);
   });
 
   function devicesOf(process: FakeProcess): Devices {
     return {
       clock: process.clock,
       lifecycle: process.lifecycle,
-      openDatabase: async () => sql,
+      async openDatabase() {
+        // A fast clock leaves a backlog of writes, which a phone would have made before it died.
+        await lastWrite;
+        return sql;
+      },
       location: {
         listen: (listener) => void process.locationListeners.push(listener),
         start: async () => void (isTracking = true),
@@ -94,6 +100,7 @@ export function createWorld(sql: SqlConnection) {
     /** The app is closed meanwhile, so that it neither shares a transaction nor misses the runs. */
     async addSampleRuns(): Promise<void> {
       forceQuit();
+      await lastWrite;
       await saveSampleHistory(sql, clock.now()).finally(launch);
     },
     /** As if the runner went to the system's settings and came back. */

@@ -74,10 +74,7 @@ function Cells(cells: Record<(typeof COLUMNS)[number], ReactNode>) {
   return (
     <View style={styles.row}>
       {COLUMNS.map((column) => (
-        <View
-          key={column}
-          style={[column === 'yard' ? styles.number : styles.figure, isLarge && styles.half]}
-        >
+        <View key={column} style={[styles[column], isLarge && styles.half]}>
           {cells[column]}
         </View>
       ))}
@@ -95,7 +92,9 @@ const stylesFor = (palette: Palette) =>
       borderBottomWidth: 1,
       borderBottomColor: palette.cardBorder,
     },
-    number: { width: '16%' },
-    figure: { width: '28%', alignItems: 'flex-end' },
+    yard: { width: '14%' },
+    distance: { width: '27%', alignItems: 'flex-end' },
+    time: { width: '26%', alignItems: 'flex-end' },
+    rest: { width: '33%', alignItems: 'flex-end' },
     half: { width: '50%', alignItems: 'flex-start' },
   });

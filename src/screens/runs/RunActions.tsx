@@ -72,6 +72,6 @@ export default function RunActions({ run }: { run: Run }) {
 
 const styles = StyleSheet.create({
   actions: { gap: space.medium },
-  // The card must be laid out to be captured.
-  unseen: { position: 'absolute', right: 0, bottom: 0, opacity: 0, pointerEvents: 'none' },
+  // The card must be laid out and opaque to be captured, so it waits off the screen.
+  unseen: { position: 'absolute', left: -5000, bottom: 0 },
 });
