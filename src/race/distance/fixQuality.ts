@@ -5,6 +5,13 @@ const WORST_ACCURACY_M = 30;
 const TOP_SPEED_MPS = 12;
 // Rounding two positions to seven decimals moves them up to 1.6 cm apart.
 const ROUNDING_M = 0.02;
+const GAP_SEC = 10;
+
+export type Sighting = Pick<Fix, 't' | 'lat' | 'lon'>;
+
+export function sightingOf({ t, lat, lon }: Sighting): Sighting {
+  return { t, lat, lon };
+}
 
 /** Whether a fix says where the runner is, judged on its own. */
 export function isUsable(fix: Fix): boolean {
@@ -18,9 +25,13 @@ export function accuracyOf({ accuracyM }: Fix): number {
 }
 
 /** Whether a runner could get from one fix to a later one in the time between them. */
-export function isReachable(from: Fix, to: Fix): boolean {
+export function isReachable(from: Sighting, to: Sighting): boolean {
   const seconds = secondsBetween(from, to);
   return seconds > 0 && metresBetween(from, to) <= TOP_SPEED_MPS * seconds + ROUNDING_M;
+}
+
+export function isGap(from: Pick<Fix, 't'>, to: Pick<Fix, 't'>): boolean {
+  return secondsBetween(from, to) > GAP_SEC;
 }
 
 export function secondsBetween(from: Pick<Fix, 't'>, to: Pick<Fix, 't'>): number {

@@ -1,12 +1,15 @@
 import type { EpochMs, Fix, TrackPoint } from '../../types/race';
-import { isUsable } from './fixQuality';
-import { GAP_SEC, judgeFix, type Jump } from './jumps';
+import { accuracyOf, isGap, isReachable, isUsable } from './fixQuality';
+import { metresBetween } from './geodesic';
+import { hasHeldOut, isWrongStart, jumpAfter, type Jump } from './jumps';
 import { trackAfter, trackFrom, type Track } from './track';
 
 /** What measuring one yard must remember. It is stored as JSON with every fix. */
 export interface Odometer {
   distanceM: number;
   pointCount: number;
+  /** The first accepted point, while it can still be replaced: until something is counted. */
+  start: TrackPoint | null;
   /** Null until the yard has a start. */
   track: Track | null;
   jump: Jump | null;
@@ -25,66 +28,81 @@ export interface Measurement {
   points: TrackPoint[];
 }
 
-export const ODOMETER_AT_BELL: Odometer = { distanceM: 0, pointCount: 0, track: null, jump: null };
+export const ODOMETER_AT_BELL: Odometer = {
+  distanceM: 0,
+  pointCount: 0,
+  start: null,
+  track: null,
+  jump: null,
+};
 
 export function measureFix(odometer: Odometer, fix: Fix, yard: YardToMeasure): Measurement {
-  const started = startFromRest(odometer, fix, yard);
-  const point = toPoint(fix, yard, started.odometer.pointCount);
-  const counted = { ...started.odometer, pointCount: point.sequence + 1 };
-  const measured = measurePoint(counted, point, yard);
+  const bridged = bridgeGapAtBell(odometer, fix, yard);
+  const point = toPoint(fix, yard, bridged.odometer.pointCount);
+  const numbered = { ...bridged.odometer, pointCount: point.sequence + 1 };
+  const measured = measurePoint(numbered, point, yard);
   return {
     odometer: measured.odometer,
-    points: lastOfEach([...started.points, point, ...measured.points]),
+    points: lastOfEach([...bridged.points, point, ...measured.points]),
   };
 }
 
 /** A gap across the bell counts like any other: as a straight line, here from the chair. */
-function startFromRest(odometer: Odometer, fix: Fix, yard: YardToMeasure): Measurement {
-  const endsGap = !odometer.track && isUsable(fix) && fix.t - yard.startAt > GAP_SEC * 1000;
+function bridgeGapAtBell(odometer: Odometer, fix: Fix, yard: YardToMeasure): Measurement {
+  const endsGap = !odometer.track && isUsable(fix) && isGap({ t: yard.startAt }, fix);
   if (!endsGap || !yard.restFix) return { odometer, points: [] };
 
   const start = toPoint({ ...yard.restFix, t: yard.startAt }, yard, odometer.pointCount);
   return startAt({ ...odometer, pointCount: start.sequence + 1 }, start);
 }
 
-function measurePoint(odometer: Odometer, point: TrackPoint, yard: YardToMeasure): Measurement {
-  const { track, jump, distanceM } = odometer;
-  const previous = jump?.latest ?? track?.signal.lastSeen;
-  if (!isUsable(point) || (previous && point.t <= previous.t)) return { odometer, points: [] };
+function measurePoint(before: Odometer, point: TrackPoint, yard: YardToMeasure): Measurement {
+  const previous = before.jump?.latest ?? before.track?.lastSeen;
+  if (!isUsable(point) || (previous && point.t <= previous.t))
+    return { odometer: before, points: [] };
 
-  const lastSeen = track?.signal.lastSeen ?? yard.restFix;
-  if (!lastSeen) return startAt(odometer, point);
+  const lastSeen = before.track?.lastSeen ?? yard.restFix;
+  if (!lastSeen) return startAt(before, point);
 
-  const judgement = judgeFix(point, { lastSeen, jump, isAtStart: distanceM === 0 });
-  switch (judgement.kind) {
-    case 'doubted':
-      return { odometer: { ...odometer, jump: judgement.jump }, points: [] };
-    case 'believed':
-      return moveTo(odometer, point, yard);
-    case 'newStart': {
-      const restarted = startAt(odometer, judgement.start);
-      const moved = moveTo(restarted.odometer, point, yard);
-      return { odometer: moved.odometer, points: [...restarted.points, ...moved.points] };
-    }
+  const jump = jumpAfter(before.jump, lastSeen, point);
+  if (jump && before.distanceM === 0 && isWrongStart(jump, lastSeen)) {
+    const restarted = startAt(before, jump.first);
+    const { odometer, points } = believe(restarted.odometer, point, yard);
+    return { odometer, points: [...restarted.points, ...points] };
   }
+
+  const isBelieved = isReachable(lastSeen, point) && (!jump || hasHeldOut(jump, lastSeen));
+  return isBelieved ? believe(before, point, yard) : { odometer: { ...before, jump }, points: [] };
 }
 
-function startAt(odometer: Odometer, start: TrackPoint): Measurement {
-  const oldStart = odometer.track ? [rejected(odometer.track.route.tip)] : [];
+/** Takes it that the runner is where the point says. */
+function believe(before: Odometer, point: TrackPoint, yard: YardToMeasure): Measurement {
+  const odometer = { ...before, jump: null };
+  if (!odometer.track) return startAt(odometer, point);
+  if (isSharperStart(odometer.track, point)) return startAt(odometer, point, odometer.track.origin);
+
+  const { track, accepted } = trackAfter(odometer.track, point, yard.yardDistanceM);
+  const start = track.distanceM === 0 ? odometer.start : null;
   return {
-    odometer: { ...odometer, track: trackFrom(start) },
-    points: [...oldStart, accepted(start)],
+    odometer: { ...odometer, distanceM: track.distanceM, start, track },
+    points: accepted.map((each) => ({ ...each, accepted: true })),
   };
 }
 
-function moveTo(odometer: Odometer, point: TrackPoint, yard: YardToMeasure): Measurement {
-  if (!odometer.track) return startAt({ ...odometer, jump: null }, point);
+/** A receiver that is still settling slides across its error circle while the runner stands. */
+function isSharperStart({ distanceM, origin, tip }: Track, fix: Fix): boolean {
+  return (
+    distanceM === 0 &&
+    accuracyOf(fix) < tip.accuracyM &&
+    metresBetween(origin, fix) <= origin.accuracyM + accuracyOf(fix)
+  );
+}
 
-  const { track, dropped } = trackAfter(odometer.track, point, yard.yardDistanceM);
-  const judged = { ...point, accepted: track.route.tip.sequence === point.sequence };
+function startAt(odometer: Odometer, start: TrackPoint, origin?: Track['origin']): Measurement {
+  const replaced = odometer.start ? [{ ...odometer.start, accepted: false }] : [];
   return {
-    odometer: { ...odometer, distanceM: track.route.lengthM, track, jump: null },
-    points: dropped ? [rejected(dropped), judged] : [judged],
+    odometer: { ...odometer, start, track: trackFrom(start, origin) },
+    points: [...replaced, { ...start, accepted: true }],
   };
 }
 
@@ -105,14 +123,6 @@ function toPoint(fix: Fix, yard: YardToMeasure, sequence: number): TrackPoint {
 // JSON has no NaN or Infinity, and a resumed yard must measure exactly as an unbroken one.
 function finiteOrNull(value: number | null): number | null {
   return Number.isFinite(value) ? value : null;
-}
-
-function accepted(point: TrackPoint): TrackPoint {
-  return { ...point, accepted: true };
-}
-
-function rejected(point: TrackPoint): TrackPoint {
-  return { ...point, accepted: false };
 }
 
 function lastOfEach(points: TrackPoint[]): TrackPoint[] {

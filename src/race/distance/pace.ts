@@ -1,11 +1,11 @@
 import type { EpochMs } from '../../types/race';
 import { secondsBetween } from './fixQuality';
 import type { Odometer } from './odometer';
-import { stoppedAt } from './progress';
+import { isStopped } from './progress';
 
 /** The speed over about the last 30 s. Null at a standstill, and with no recent fix. */
 export function speedMps({ track }: Odometer, now: EpochMs): number | null {
-  if (!track || now >= stoppedAt(track.progress)) return null;
+  if (!track || isStopped(track.progress, now)) return null;
 
   const [oldest, ...later] = track.splits;
   const latest = later.at(-1);

@@ -1,12 +1,12 @@
 import type { EpochMs, Position } from '../../types/race';
+import { isGap, sightingOf, type Sighting } from './fixQuality';
 import { metresBetween } from './geodesic';
+import type { Motion } from './motion';
 
+/** The shortest move within 15 s that shows that the runner has not stopped. */
+export const PROGRESS_M: Record<Motion, number> = { moving: 3, unsure: 4.5, standing: 5 };
 const STOPPED_AFTER_MS = 15_000;
 const TRAIL_SPACING_MS = 5_000;
-
-interface Sighting extends Position {
-  t: EpochMs;
-}
 
 /** Tells moving from standing by positions, since many phones report no usable speed. */
 export interface Progress {
@@ -14,30 +14,43 @@ export interface Progress {
   latest: Sighting;
   /** Where they were over the last 15 s, oldest first. */
   trail: Sighting[];
+  /** When they count as stopped, unless they make progress first. */
+  stoppedAt: EpochMs;
 }
 
-export function progressFrom({ t, lat, lon }: Sighting): Progress {
-  const here = { t, lat, lon };
-  return { latest: here, trail: [here] };
+export function progressFrom(start: Sighting): Progress {
+  const here = sightingOf(start);
+  return { latest: here, trail: [here], stoppedAt: here.t + STOPPED_AFTER_MS };
 }
 
-/** Progress is a move of at least `moveM` within 15 s. */
 export function progressAfter(
   progress: Progress,
-  { t, lat, lon }: Sighting,
-  moveM: number,
+  lastSeen: Sighting,
+  fix: Sighting,
+  motion: Motion,
 ): Progress {
-  const here = { t, lat, lon };
-  const hasLeft = (place: Position) => metresBetween(place, here) >= moveM;
-  // Drift also gets away from the last progress in the end, but too slowly to leave the trail.
-  const isProgress = hasLeft(progress.latest) && progress.trail.some(hasLeft);
-
-  const recent = progress.trail.filter((sighting) => t - sighting.t < STOPPED_AFTER_MS);
-  const isDue = recent.every((sighting) => t - sighting.t >= TRAIL_SPACING_MS);
-  return { latest: isProgress ? here : progress.latest, trail: isDue ? [...recent, here] : recent };
+  const here = sightingOf(fix);
+  const trail = trailAfter(progress.trail, here);
+  if (!isProgress(progress, here, PROGRESS_M[motion])) {
+    return { ...progress, trail, stoppedAt: progress.latest.t + STOPPED_AFTER_MS };
+  }
+  // Where fixes come rarely, the wait for the next one must not pass for a stop.
+  const waitMs = isGap(lastSeen, here) ? 2 * STOPPED_AFTER_MS : STOPPED_AFTER_MS;
+  return { latest: here, trail, stoppedAt: here.t + waitMs };
 }
 
-/** When the runner counts as stopped, unless they make progress first. */
-export function stoppedAt(progress: Progress): EpochMs {
-  return progress.latest.t + STOPPED_AFTER_MS;
+export function isStopped({ stoppedAt }: Progress, instant: EpochMs): boolean {
+  return instant >= stoppedAt;
+}
+
+// Drift also gets away from the last progress in the end, but too slowly to leave the trail.
+function isProgress({ latest, trail }: Progress, here: Position, moveM: number): boolean {
+  const hasLeft = (place: Position) => metresBetween(place, here) >= moveM;
+  return hasLeft(latest) && trail.some(hasLeft);
+}
+
+function trailAfter(trail: Sighting[], here: Sighting): Sighting[] {
+  const recent = trail.filter(({ t }) => here.t - t < STOPPED_AFTER_MS);
+  const isDue = recent.every(({ t }) => here.t - t >= TRAIL_SPACING_MS);
+  return isDue ? [...recent, here] : recent;
 }

@@ -1,7 +1,6 @@
 import type { EpochMs } from '../../types/race';
 import { metresBetween } from './geodesic';
 import type { Odometer } from './odometer';
-import { stoppedAt } from './progress';
 
 const NEARLY_DONE_SHARE = 0.9;
 const NEAR_START_M = 50;
@@ -19,6 +18,6 @@ export function stoppedShortAt(
   const isNearlyDone = distanceM > NEARLY_DONE_SHARE * yardDistanceM;
   // The tip stays put during a stop, so jitter cannot carry the runner in and out of the zone.
   const isBackAtStart =
-    distanceM > yardDistanceM / 2 && metresBetween(track.origin, track.route.tip) <= NEAR_START_M;
-  return isNearlyDone || isBackAtStart ? stoppedAt(track.progress) : null;
+    distanceM > yardDistanceM / 2 && metresBetween(track.origin, track.tip) <= NEAR_START_M;
+  return isNearlyDone || isBackAtStart ? track.progress.stoppedAt : null;
 }

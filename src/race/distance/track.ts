@@ -1,100 +1,108 @@
 import type { Fix, TrackPoint } from '../../types/race';
-import { accuracyOf } from './fixQuality';
-import { metresBetween } from './geodesic';
-import { firstStepM, jitterM, legM, minimumStepM, progressM, type Noise } from './minimumStep';
-import { progressAfter, progressFrom, stoppedAt, type Progress } from './progress';
-import { isAhead, followTo, routeFrom, stepTo, type Route, type RouteChange } from './route';
-import { reportedMotion, signalAfter, signalFrom, type Signal } from './signal';
+import { accuracyOf, sightingOf, type Sighting } from './fixQuality';
+import { headingBetween, metresBetween, turnBetween } from './geodesic';
+import { meanSpeedAfter, reportedMotion, type Motion } from './motion';
+import { counts, type Move } from './moves';
+import { isStopped, progressAfter, progressFrom, type Progress } from './progress';
 import { splitsAfter, type Split } from './splits';
 
-// A move this short cannot be told from jitter, so the runner gets the benefit of the doubt.
-const AT_THE_LINE_M = 5;
+const WAYPOINT_M = 12;
+
+interface ErrorCircle extends Sighting {
+  accuracyM: number;
+}
 
 /** What a yard's believed fixes add up to. */
 export interface Track {
+  distanceM: number;
   /** Where the yard began. */
-  origin: Fix;
-  signal: Signal;
+  origin: ErrorCircle;
+  /** The last accepted point. */
+  tip: ErrorCircle;
+  /** The heading of the leg that ends at the tip. Null at the start, and after a stop. */
+  headingDeg: number | null;
+  waypoint: TrackPoint | null;
+  /** The last believed fix. */
+  lastSeen: Sighting;
+  meanSpeedMps: number | null;
   progress: Progress;
-  route: Route;
   splits: Split[];
 }
 
 export interface TrackChange {
   track: Track;
-  /** The point that is accepted no longer, if the new one took its place. */
-  dropped: TrackPoint | null;
+  accepted: TrackPoint[];
 }
 
-export function trackFrom(start: TrackPoint): Track {
+export function trackFrom(start: Fix, origin = errorCircleOf(start)): Track {
   return {
-    origin: start,
-    signal: signalFrom(start),
+    distanceM: 0,
+    origin,
+    tip: errorCircleOf(start),
+    headingDeg: null,
+    waypoint: null,
+    lastSeen: sightingOf(start),
+    meanSpeedMps: null,
     progress: progressFrom(start),
-    route: routeFrom(start),
-    splits: [{ t: start.t, distanceM: 0 }],
+    splits: [],
   };
 }
 
-/** Takes in a believed fix. The fix is accepted if it becomes the route's tip. */
-export function trackAfter(track: Track, point: TrackPoint, yardDistanceM: number): TrackChange {
-  const { tip } = track.route;
-  if (isSharperStart(track, point)) {
-    return { track: { ...trackFrom(point), origin: track.origin }, dropped: tip };
+/** Takes in a believed fix. */
+export function trackAfter(before: Track, point: TrackPoint, yardDistanceM: number): TrackChange {
+  const { track, motion } = observe(before, point);
+  const move = moveTo(track, before.lastSeen, point, motion);
+  if (!counts(move, yardDistanceM - track.distanceM)) {
+    return { track: { ...track, waypoint: waypointAfter(track, point, move) }, accepted: [] };
   }
+  const accepted = track.waypoint ? [track.waypoint, point] : [point];
+  return { track: accepted.reduce(extendedTo, track), accepted };
+}
 
-  const signal = signalAfter(track.signal, point);
-  const noise: Noise = {
-    motion: reportedMotion(signal),
-    accuracyM: Math.max(accuracyOf(tip), accuracyOf(point)),
-    scatterM: signal.scatterM,
+/** Notes what a fix says of the runner's movement, whether or not it will count. */
+function observe(before: Track, fix: Fix): { track: Track; motion: Motion } {
+  const meanSpeedMps = meanSpeedAfter(before.meanSpeedMps, before.lastSeen, fix);
+  const motion = reportedMotion(meanSpeedMps, before.lastSeen, fix);
+  const progress = progressAfter(before.progress, before.lastSeen, fix, motion);
+  const track = { ...before, lastSeen: sightingOf(fix), meanSpeedMps, progress };
+  return { track: isStopped(progress, fix.t) ? atStandstill(track) : track, motion };
+}
+
+function atStandstill(track: Track): Track {
+  return { ...track, headingDeg: null, splits: [] };
+}
+
+function moveTo(track: Track, previous: Sighting, fix: Fix, motion: Motion): Move {
+  const { tip, headingDeg } = track;
+  const isUnderWay = headingDeg !== null;
+  const followsLeg = isUnderWay && tip.t === previous.t;
+  return {
+    metres: metresBetween(tip, fix),
+    turnDeg: followsLeg ? turnBetween(headingDeg, headingBetween(tip, fix)) : null,
+    accuracyM: Math.max(tip.accuracyM, accuracyOf(fix)),
+    motion,
+    isStopped: isStopped(track.progress, fix.t),
+    isUnderWay,
   };
-  const progress = progressAfter(track.progress, point, progressM(noise));
-  const extend = point.t < stoppedAt(progress) ? extendUnderWay : extendWhileStopped;
-  const change = extend(track.route, point, noise, yardDistanceM - track.route.lengthM);
-  if (!change) return { track: { ...track, signal, progress }, dropped: null };
-
-  const { route, dropped } = change;
-  const split = { t: point.t, distanceM: route.lengthM };
-  const splits = progress.latest.t === point.t ? splitsAfter(track.splits, split) : track.splits;
-  return { track: { ...track, signal, progress, route, splits }, dropped };
 }
 
-// A receiver that is still settling slides across its own error circle while the runner stands.
-function isSharperStart({ origin, route }: Track, fix: Fix): boolean {
-  return (
-    route.lengthM === 0 &&
-    accuracyOf(fix) < accuracyOf(route.tip) &&
-    metresBetween(origin, fix) <= accuracyOf(origin)
-  );
+/** A long step would cut a bend, so it goes by way of the fix that got 12 m out and stayed out. */
+function waypointAfter({ waypoint }: Track, point: TrackPoint, move: Move): TrackPoint | null {
+  return move.metres >= WAYPOINT_M ? (waypoint ?? point) : null;
 }
 
-function extendUnderWay(
-  route: Route,
-  point: TrackPoint,
-  noise: Noise,
-  toGoM: number,
-): RouteChange | null {
-  const fromTipM = metresBetween(route.tip, point);
-  if (route.lengthM === 0) return fromTipM >= firstStepM(noise) ? stepTo(route, point) : null;
-
-  const isStep = fromTipM >= minimumStepM(noise);
-  const isJitter = fromTipM < jitterM(noise);
-  if (isStep && fromTipM >= legM(noise)) return stepTo(route, point);
-  if (isAhead(route, point) && !(isJitter && noise.motion === 'standing')) {
-    return followTo(route, point, legM(noise));
-  }
-
-  const isFinish = fromTipM >= toGoM && (!isJitter || toGoM <= AT_THE_LINE_M);
-  return isStep || isFinish ? stepTo(route, point) : null;
+function extendedTo(track: Track, fix: Fix): Track {
+  const distanceM = track.distanceM + metresBetween(track.tip, fix);
+  return {
+    ...track,
+    distanceM,
+    tip: errorCircleOf(fix),
+    headingDeg: headingBetween(track.tip, fix),
+    waypoint: null,
+    splits: splitsAfter(track.splits, { t: fix.t, distanceM }),
+  };
 }
 
-function extendWhileStopped(
-  route: Route,
-  point: TrackPoint,
-  noise: Noise,
-  toGoM: number,
-): RouteChange | null {
-  const neededM = toGoM <= AT_THE_LINE_M ? toGoM : minimumStepM({ ...noise, motion: 'standing' });
-  return metresBetween(route.tip, point) >= neededM ? stepTo(route, point) : null;
+function errorCircleOf(fix: Fix): ErrorCircle {
+  return { ...sightingOf(fix), accuracyM: accuracyOf(fix) };
 }

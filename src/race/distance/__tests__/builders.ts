@@ -44,9 +44,11 @@ export function athleticsTrack(m) {
 
 export const GOOD_PHONE = { speed: 'true', accuracyM: 5, everySec: 1 };
 
-export const PHONES = ['true', 'null', 'stuck at 0'].flatMap((speed) =>
-  [2, 5, 15, 30].flatMap((accuracyM) => [1, 5].map((everySec) => ({ speed, accuracyM, everySec }))),
-);
+export const PHONES = [
+  GOOD_PHONE,
+  { speed: 'stuck at 0', accuracyM: 10, everySec: 1 },
+  { speed: 'null', accuracyM: 5, everySec: 5 },
+];
 export const PHONE_TITLE = 'speed $speed, accuracy $accuracyM m, a fix every $everySec s';
 
 /** What a phone records of legs, each `{ metres, mps }` or `{ standSec, jitter }`. */

@@ -135,9 +135,9 @@ describe('over a classic yard', () => {
     expect(geodesicsPerFix(fixes.length) / geodesicsPerFix(300)).toBeCloseTo(1, 1);
   });
 
-  test('the odometer stays under 2 kB', () => {
+  test('the odometer stays under 1.2 kB', () => {
     const sizes = measure(fixes).history.map(({ odometer }) => JSON.stringify(odometer).length);
 
-    expect(Math.max(...sizes)).toBeLessThan(2000);
+    expect(Math.max(...sizes)).toBeLessThan(1200);
   });
 });
