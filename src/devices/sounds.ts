@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
 import type { PlayedCueKind } from '../types/cues';
 import type { Sounds } from '../types/devices';
 import { SOUND_FILES } from './soundFiles';
@@ -58,6 +59,8 @@ async function playFromStart(kind: PlayedCueKind, volume: number): Promise<void>
 }
 
 export const sounds: Sounds = {
+  needsForegroundStart: Platform.OS === 'android',
+
   async prepare() {
     await setAudioMode();
     KINDS.forEach(playerFor);
@@ -70,6 +73,7 @@ export const sounds: Sounds = {
     }),
 
   stop(kind) {
+    unconfirmedPlays.get(kind)?.fail(new Error('Playback never started.'));
     unconfirmedPlays.delete(kind);
     const player = players.get(kind);
     // Muted, not paused. After a call Android resumes even a player that we have paused, and on

@@ -3,6 +3,7 @@ import type { EpochMs, Race } from '../types/race';
 import type { LiveRace } from './liveRace';
 import { timedCuesAfter, type TimedCue } from './schedule';
 
+export const WATCHDOG_ID = 'trackingStopped';
 const WATCHDOG_RENEWAL_MS = 30_000;
 const WATCHDOG_AHEAD_MS = 120_000;
 
@@ -34,7 +35,7 @@ export function cueBackups({ race, cuedUntil }: LiveRace, now: EpochMs): Backup[
 export function watchdogBackup(race: Race, now: EpochMs): Backup {
   const ringAt = lastRenewalAt(race, now) + WATCHDOG_AHEAD_MS;
   const yardNumber = race.yardsCompleted + 1;
-  return { id: 'trackingStopped', kind: 'trackingStopped', yardNumber, cueAt: ringAt, ringAt };
+  return { id: WATCHDOG_ID, kind: 'trackingStopped', yardNumber, cueAt: ringAt, ringAt };
 }
 
 /** When a live app next pushes "Tracking stopped" further ahead. */

@@ -1,5 +1,5 @@
 import type { EpochMs, Fix, TrackPoint, Yard } from '../types/race';
-import { nextStoppedShortCueAt, nextTimedCueAt, timedCueToPlay, type Cue } from './cues';
+import { isTimed, nextStoppedShortCueAt, nextTimedCueAt, timedCueToPlay, type Cue } from './cues';
 import { isUsable, restFixAfter } from './distance/fixQuality';
 import { measureFix } from './distance/odometer';
 import { activeYard, hasEnded, type LiveRace } from './liveRace';
@@ -44,7 +44,7 @@ export function catchUp(live: LiveRace, fixes: Fix[], now: EpochMs): Step {
 /** The catch-up of a launch. Only what the new fixes bring is news; nothing else is replayed. */
 export function resume(live: LiveRace, fixes: Fix[], now: EpochMs): Step {
   const step = catchUp(live, fixes, now);
-  const cues = step.cues.filter(({ kind }) => kind === 'turnaround' || kind === 'finish');
+  const cues = fixes.length > 0 ? step.cues.filter((cue) => !isTimed(cue)) : [];
   return { ...step, cues };
 }
 

@@ -49,7 +49,6 @@ export function createLiveRace(
 }
 
 export function startInOneMinute(live: LiveRace, now: EpochMs): LiveRace {
-  if (live.yard) return live;
   // The one-minute whistle may fall on this very instant, and is still to come.
   return { ...live, race: { ...live.race, firstBellAt: oneMinuteAfter(now) }, cuedUntil: now - 1 };
 }

@@ -1,11 +1,20 @@
-import { backupId, cueBackups, nextRenewalAt, watchdogBackup, type Backup } from '../race/backups';
-import { hasEnded, type LiveRace } from '../race/liveRace';
+import {
+  backupId,
+  cueBackups,
+  nextRenewalAt,
+  WATCHDOG_ID,
+  watchdogBackup,
+  type Backup,
+} from '../race/backups';
+import { hasEnded, isUnderWay, type LiveRace } from '../race/liveRace';
 import type { TimedCue } from '../race/schedule';
 import type { Stores } from '../stores/createStores';
 import type { Devices } from '../types/devices';
 import type { EpochMs } from '../types/race';
 import { createAlarm } from './alarm';
+import { attempt } from './attempt';
 import { createBookingLedger } from './bookingLedger';
+import { isTracking } from './trackingService';
 
 const TAKE_OVER_BEFORE_MS = 900;
 const WAIT_FOR_PLAYBACK_MS = 2000;
@@ -29,13 +38,15 @@ export function createBackupService(devices: Devices, stores: Stores): BackupSer
   function backupsAhead(live: LiveRace, now: EpochMs): Backup[] {
     // On Android a ringing notification starts a process that tracks nothing. It must neither
     // put "Tracking stopped" off nor book it a second time.
-    if (stores.app.getState().tracking === 'off') return cueBackups(live, now);
+    if (!isTracking(stores)) return cueBackups(live, now);
     return [...cueBackups(live, now), watchdogBackup(live.race, now)];
   }
 
   function takeOverAt({ cueAt }: Backup, now: EpochMs): EpochMs {
-    // Android may silently mute an app whose tracking was not started in the foreground.
-    if (stores.app.getState().tracking !== 'startedInForeground') return Infinity;
+    const mayBeMuted =
+      devices.sounds.needsForegroundStart &&
+      stores.app.getState().tracking !== 'startedInForeground';
+    if (mayBeMuted) return Infinity;
     return (ledger.bookableAt(cueAt, now) ?? cueAt) - TAKE_OVER_BEFORE_MS;
   }
 
@@ -48,7 +59,10 @@ export function createBackupService(devices: Devices, stores: Stores): BackupSer
     const now = devices.clock.now();
     const { live } = stores.race.getState();
     const ahead = live && !hasEnded(live.race) ? backupsAhead(live, now) : [];
-    const unconfirmed = backups.filter(({ cueAt, ringAt }) => cueAt <= now && now < ringAt);
+    const unconfirmed = backups
+      .filter(({ cueAt, ringAt }) => cueAt <= now && now < ringAt)
+      // "Start in 1 minute" gives a cue a new instant.
+      .filter(({ id }) => !ahead.some((backup) => backup.id === id));
     backups = [...unconfirmed, ...ahead.map((backup) => takeOverIfDue(backup, now))];
     ledger.match(backups, now);
 
@@ -59,6 +73,11 @@ export function createBackupService(devices: Devices, stores: Stores): BackupSer
 
   stores.race.subscribe(update);
   stores.app.subscribe(update);
+  stores.race.subscribe(({ live }, before) => {
+    if (isUnderWay(live) || !isUnderWay(before.live)) return;
+    // By its id, since the process that booked it may have been an earlier one.
+    void attempt(`cancel ${WATCHDOG_ID}`, () => devices.notifications.cancel(WATCHDOG_ID));
+  });
 
   return {
     confirmPlayed(cue) {

@@ -34,7 +34,13 @@ export function createServices(devices: Devices) {
   const tracking = createTrackingService(devices, stores);
   const backups = createBackupService(devices, stores);
   const race = createRaceService(devices, stores, { saves, cues, backups, permissions });
-  const launch = createLaunchService(devices, stores, { database, race, settings, tracking });
+  const launch = createLaunchService(devices, stores, {
+    database,
+    permissions,
+    race,
+    settings,
+    tracking,
+  });
   watchForLostLocation(devices, stores, { permissions, cues });
   followRace(devices, stores);
 
@@ -64,7 +70,7 @@ export function createServices(devices: Devices) {
     stores.app.setState({ inForeground });
     if (inForeground) returnToForeground();
   });
-  void launch.restore().then(permissions.refresh);
+  launch.begin();
 
   return {
     stores,

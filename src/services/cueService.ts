@@ -18,7 +18,8 @@ export interface CueService {
   /** Sound, haptic, then speech. Resolves to whether the sound is known to have played. */
   play: (cue: Cue) => Promise<boolean>;
   testBell: () => Promise<void>;
-  say: (words: string) => void;
+  /** For trouble that has no cue of its own. Speech alone could be off, or have died. */
+  warn: (words: string) => void;
   /** Drops whatever was still to be said. */
   hush: () => void;
 }
@@ -79,7 +80,10 @@ export function createCueService(devices: Devices, stores: Stores): CueService {
     async testBell() {
       if (!(await sound('bell'))) toasts.show('error', t('race.testBellFailed'));
     },
-    say: (words) => voice.sayAt(quietAt(), () => words),
+    warn(words) {
+      void sound('stoppedShort');
+      voice.sayAt(quietAt(), () => words);
+    },
     hush: voice.hush,
   };
 }

@@ -1,5 +1,5 @@
 import { t } from '../i18n';
-import type { Cue } from '../race/cues';
+import { isCheckingFinish, type Cue } from '../race/cues';
 import { activeYard, metresToGo, nextBellAt, type LiveRace } from '../race/liveRace';
 import type { EpochMs } from '../types/race';
 import type { Unit } from '../types/settings';
@@ -22,9 +22,9 @@ export function cueWords(cue: Cue, live: LiveRace, unit: Unit, now: EpochMs): st
       // Its numbers are said between the pips.
       return null;
     case 'bell':
-      return yard?.index === cue.yardNumber
-        ? t('cues.go', { yard: cue.yardNumber })
-        : t('cues.stillOut', { warning: t('cues.timeIsUp'), toGo });
+      if (yard?.index === cue.yardNumber) return t('cues.go', { yard: cue.yardNumber });
+      if (isCheckingFinish(live)) return t('race.checkingFinish');
+      return t('cues.stillOut', { warning: t('cues.timeIsUp'), toGo });
     case 'turnaround':
       return t('cues.turnaround');
     case 'finish':

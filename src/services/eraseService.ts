@@ -21,8 +21,7 @@ export function createEraseService(
   async function erase(): Promise<void> {
     const settings = freshSettings(phoneInfo);
     files.deleteAll();
-    await saves.forgetUnsaved();
-    await database.write(async (sql) => {
+    await saves.supersede(async (sql) => {
       await deleteAllRecords(sql);
       await saveSettings(sql, settings);
     });

@@ -14,7 +14,7 @@ import type { Storage } from './saveService';
 const MIME_TYPES = { gpx: 'application/gpx+xml', fit: 'application/vnd.ant.fit', png: 'image/png' };
 
 type FileKind = keyof typeof MIME_TYPES;
-export type TrackKind = Exclude<FileKind, 'png'>;
+type TrackKind = Exclude<FileKind, 'png'>;
 
 /** Neither call rejects: a failure shows a toast. */
 export interface ExportService {

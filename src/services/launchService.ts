@@ -8,11 +8,17 @@ import type { Stores } from '../stores/createStores';
 import type { Devices, SqlConnection } from '../types/devices';
 import type { Fix } from '../types/race';
 import { attempt } from './attempt';
+import type { PermissionService } from './permissionService';
 import type { RaceService } from './raceService';
 import type { SettingsService } from './settingsService';
 import type { TrackingService } from './trackingService';
 
+/** Android holds back the fixes that started a process for a second. */
+const WAIT_FOR_FIXES_MS = 3000;
+
 export interface LaunchService {
+  /** In the background this first waits for the fixes that woke the app: one may prove a finish. */
+  begin: () => void;
   /** Fills the stores from the database and resumes any race. After a failure it tries again. */
   restore: () => Promise<void>;
   /** Gives fixes to the race, also in a process that the system started only to deliver them. */
@@ -21,15 +27,16 @@ export interface LaunchService {
 
 interface Helpers {
   database: Database;
+  permissions: PermissionService;
   race: RaceService;
   settings: SettingsService;
   tracking: TrackingService;
 }
 
 export function createLaunchService(
-  { notifications }: Devices,
+  { clock, notifications }: Devices,
   stores: Stores,
-  { database, race, settings, tracking }: Helpers,
+  { database, permissions, race, settings, tracking }: Helpers,
 ): LaunchService {
   const earlyFixes: Fix[] = [];
   let restoring: Promise<void> | null = null;
@@ -47,6 +54,7 @@ export function createLaunchService(
       void attempt('clear old notifications', notifications.cancelAll);
     }
     stores.app.setState({ launch: 'ready' });
+    void permissions.refresh();
     await resuming;
   }
 
@@ -59,11 +67,15 @@ export function createLaunchService(
   }
 
   function restore(): Promise<void> {
-    restoring ??= database.run(loadAll).then(open).catch(fail);
+    restoring ??= database.run(loadAll).then(open, fail);
     return restoring;
   }
 
   return {
+    begin() {
+      if (stores.app.getState().inForeground) void restore();
+      else clock.wakeAt(clock.now() + WAIT_FOR_FIXES_MS, () => void restore());
+    },
     restore,
     deliver(fixes) {
       if (stores.app.getState().launch === 'ready') return race.catchUp(fixes);

@@ -10,13 +10,18 @@ import type { PermissionService } from './permissionService';
 
 const CHECK_EVERY_MS = 15_000;
 
-/** Tells the runner, aloud and on the lock screen, when location is taken away mid-race. */
+/** Tells the runner, aloud and on the lock screen, when a race is left without GPS. */
 export function watchForLostLocation(
   { clock, notifications }: Devices,
   stores: Stores,
   { permissions, cues }: { permissions: PermissionService; cues: CueService },
 ): void {
   let checkedAt = -Infinity;
+
+  function warn(title: string, body: string): void {
+    cues.warn(title);
+    void attempt('show a notice', () => notifications.show({ id: 'locationLost', title, body }));
+  }
 
   // Android sends no word when location is switched off. The fixes just stop.
   stores.race.subscribe(({ live }) => {
@@ -30,10 +35,11 @@ export function watchForLostLocation(
     const problem = status && locationProblem(status);
     const isNew = status?.location !== before.status?.location;
     if (!problem || !isNew || !isUnderWay(stores.race.getState().live)) return;
+    warn(t('permissions.cannotTrack'), t(`permissions.problem.${problem}`));
+  });
 
-    const title = t('permissions.cannotTrack');
-    const body = t(`permissions.problem.${problem}`);
-    cues.say(title);
-    void attempt('show a notice', () => notifications.show({ id: 'locationLost', title, body }));
+  stores.app.subscribe(({ tracking }, before) => {
+    if (tracking !== 'failedToStart' || tracking === before.tracking) return;
+    warn(t('permissions.cannotTrack'), t('race.trackingFailed'));
   });
 }

@@ -31,6 +31,7 @@ export interface RaceService {
   resume: (stored: LiveRace, fixes: Fix[]) => Promise<void>;
   /** Brings the race up to now. Resolves once the changes are written, or the write has failed. */
   catchUp: (fixes?: Fix[]) => Promise<void>;
+  /** Only before the first bell. */
   startInOneMinute: () => void;
   /** Before the first bell, this discards the race. */
   quit: () => void;
@@ -104,7 +105,9 @@ export function createRaceService(
     catchUp: catchUpNow,
     startInOneMinute() {
       const live = caughtUpRace();
-      if (live) void take(stepTo(startInOneMinute(live, clock.now())));
+      if (!live || live.yard) return;
+      cues.hush();
+      void take(stepTo(startInOneMinute(live, clock.now())));
     },
     quit() {
       const live = caughtUpRace();

@@ -13,7 +13,8 @@ export interface SaveService {
   /** Resolves to whether everything so far is saved. Never rejects. */
   save: (job: Job<void>) => Promise<boolean>;
   flush: () => Promise<boolean>;
-  forgetUnsaved: () => Promise<void>;
+  /** Writes a job that makes the unsaved changes moot. If it fails, it rejects and they stay. */
+  supersede: (job: Job<void>) => Promise<void>;
 }
 
 export interface Storage {
@@ -58,8 +59,9 @@ export function createSaveService(
       return flush();
     },
     flush,
-    forgetUnsaved: () =>
+    supersede: (job) =>
       inOrder(async () => {
+        await database.write(job);
         unsaved.length = 0;
         report(true);
       }),

@@ -1,4 +1,3 @@
-import { t } from '../i18n';
 import { isUnderWay } from '../race/liveRace';
 import type { Stores } from '../stores/createStores';
 import type { Devices } from '../types/devices';
@@ -7,6 +6,7 @@ import { attempt } from './attempt';
 
 /** Tracking is what keeps a locked phone running the app, and the last cues must still be heard. */
 const KEEP_ON_AFTER_MISS_MS = 15_000;
+const RETRY_AFTER_MS = 5000;
 
 /** Keeps GPS on from Start to the end of the race, through every rest. */
 export interface TrackingService {
@@ -16,16 +16,22 @@ export interface TrackingService {
   noteFixes: () => void;
 }
 
+export function isTracking(stores: Stores): boolean {
+  const { tracking } = stores.app.getState();
+  return tracking === 'startedInForeground' || tracking === 'resumedBySystem';
+}
+
 export function createTrackingService(
-  { clock, location, toasts }: Devices,
+  { clock, location }: Devices,
   stores: Stores,
 ): TrackingService {
-  const delayedStop = createAlarm(clock, stop);
+  const alarm = createAlarm(clock, matchRace);
 
   async function start(): Promise<void> {
     const hasStarted = await attempt('start tracking', location.start);
-    if (hasStarted) stores.app.setState({ tracking: 'startedInForeground' });
-    else toasts.show('error', t('race.trackingFailed'));
+    if (hasStarted) return stores.app.setState({ tracking: 'startedInForeground' });
+    if (!isTracking(stores)) stores.app.setState({ tracking: 'failedToStart' });
+    alarm.setFor(clock.now() + RETRY_AFTER_MS);
   }
 
   function stop(): void {
@@ -34,21 +40,24 @@ export function createTrackingService(
   }
 
   function matchRace(): void {
-    delayedStop.clear();
-    if (!isUnderWay(stores.race.getState().live)) return stop();
-    if (stores.app.getState().inForeground) void start();
+    alarm.clear();
+    if (!isUnderWay(stores.race.getState().live)) stop();
+    else if (stores.app.getState().inForeground) void start();
+  }
+
+  function noteFixes(): void {
+    if (!isTracking(stores)) stores.app.setState({ tracking: 'resumedBySystem' });
   }
 
   stores.race.subscribe(({ live }, before) => {
     if (isUnderWay(live) === isUnderWay(before.live)) return;
-    if (live?.race.state === 'finished') delayedStop.setFor(clock.now() + KEEP_ON_AFTER_MISS_MS);
-    else matchRace();
-  });
+    if (live?.race.state === 'finished') return alarm.setFor(clock.now() + KEEP_ON_AFTER_MISS_MS);
+    matchRace();
 
-  function noteFixes(): void {
-    const isNews = stores.app.getState().tracking === 'off';
-    if (isNews) stores.app.setState({ tracking: 'resumedBySystem' });
-  }
+    const { launch, inForeground } = stores.app.getState();
+    const wasLockedOnStart = isUnderWay(live) && launch === 'ready' && !inForeground;
+    if (wasLockedOnStart) stores.app.setState({ tracking: 'failedToStart' });
+  });
 
   return { matchRace, noteFixes };
 }

@@ -10,7 +10,7 @@ interface AppStatus {
   launch: 'loading' | 'ready' | LaunchFailure;
   inForeground: boolean;
   /** How this process came by its fixes. Only in the foreground can it start GPS itself. */
-  tracking: 'off' | 'startedInForeground' | 'resumedBySystem';
+  tracking: 'off' | 'failedToStart' | 'startedInForeground' | 'resumedBySystem';
   /** True from a failed write until its retry succeeds. */
   hasUnsavedChanges: boolean;
 }

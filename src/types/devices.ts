@@ -50,9 +50,11 @@ export interface Permissions {
 }
 
 export interface Sounds {
+  /** True on Android, which may silently mute a process that did not start tracking itself. */
+  needsForegroundStart: boolean;
   /** Loads every sound ahead of its cue. Safe to repeat. */
   prepare: () => Promise<void>;
-  /** Resolves once playback is confirmed. If it never starts, this rejects or never settles. */
+  /** Resolves once playback is confirmed. Rejects if it fails, or is stopped before it starts. */
   play: (kind: PlayedCueKind, volume: number) => Promise<void>;
   /** Silences a cue for good, also one that a phone call has paused. Safe after it has ended. */
   stop: (kind: PlayedCueKind) => void;
@@ -100,7 +102,7 @@ export interface Toasts {
   show: (tone: 'success' | 'error', message: string) => void;
 }
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   confirmLabel: string;

@@ -82,7 +82,12 @@ export function createFakePhone(options: PhoneOptions) {
         { get: () => state.permissions, set: (status) => (state.permissions = status) },
         (page) => log.settingsPages.push(page),
       ),
-      sounds: { prepare: async () => {}, play: async (kind) => hear(kind, 'audio'), stop() {} },
+      sounds: {
+        needsForegroundStart: platform === 'android',
+        prepare: async () => {},
+        play: async (kind) => hear(kind, 'audio'),
+        stop() {},
+      },
       speech: { say: (text) => void log.spoken.push({ at: clock.now(), text }) },
       haptics: { pulse: async (kind) => void log.felt.push(kind) },
       notifications: notifications.device,

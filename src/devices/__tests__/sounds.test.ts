@@ -156,7 +156,7 @@ test('a stopped cue that starts late is not confirmed', async () => {
   sounds.stop('bell');
   bell.player.report(PLAYING);
 
-  expect(await bell.outcome()).toBe('waiting');
+  expect(await bell.outcome()).toBe('failed');
 });
 
 test('stopping a cue that never played loads nothing', () => {

@@ -56,7 +56,7 @@ test('a launch seconds before a bell rings it once, with no fix to help', async 
   expect(race.heard('bell')).toEqual(['0:00 bell by audio']);
 });
 
-test('a process started in the background leaves the notification on its instant', async () => {
+test('an Android process started in the background leaves the notification on its instant', async () => {
   const race = await startRace();
   race.kill();
 
@@ -64,6 +64,16 @@ test('a process started in the background leaves the notification on its instant
   await race.waitUntil('0:30');
 
   expect(race.heard('bell')).toContain('0:00 bell by notification');
+});
+
+test('an iOS process started in the background rings the bell once', async () => {
+  const race = await startRace({ platform: 'ios' });
+  race.kill();
+
+  await race.launch({ inForeground: false });
+  await race.standUntil('0:30');
+
+  expect(race.heard('bell')).toEqual(['0:00 bell by audio']);
 });
 
 test('a launch books again what a force stop dropped', async () => {
@@ -116,6 +126,7 @@ describe('"Tracking stopped"', () => {
     await race.waitUntil('2:15');
 
     await race.launch({ inForeground: false });
+    await race.waitUntil('2:30');
     race.kill();
     await race.waitUntil('30:00');
 
@@ -128,6 +139,18 @@ describe('"Tracking stopped"', () => {
 
     await race.launch({ inForeground: false });
     await race.standUntil('1:00');
+
+    expect(race.heard('trackingStopped')).toEqual([]);
+  });
+
+  test('does not outlive a quit in a process whose GPS never started', async () => {
+    const race = await startRace();
+    race.kill();
+    const location = { ...race.devices.location, start: () => new Promise(() => {}) };
+    await race.launch({ devices: { location } });
+
+    await race.quit();
+    await race.waitUntil('30:00');
 
     expect(race.heard('trackingStopped')).toEqual([]);
   });

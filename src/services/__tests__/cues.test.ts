@@ -67,6 +67,14 @@ test('the last bell rings before the miss is told', async () => {
   expect(race.heardSince('5:00')).toEqual(['5:00 bell by audio', '5:00 missed by audio']);
 });
 
+test('at a cutoff, the voice claims no result while late fixes may still come', async () => {
+  const race = await startRace();
+
+  await race.waitUntil('5:10');
+
+  expect(race.spoken().at(-1)).toBe('Checking your finish');
+});
+
 test('a finish proved after the bell says that the next yard has started', async () => {
   const race = await startRace();
   await race.run({ metres: 201, finishingAt: '4:58', deliveredAt: '5:10' });

@@ -70,6 +70,18 @@ test('a race that was never saved does not come back afterwards', async () => {
   expect(await race.rows('races')).toEqual([]);
 });
 
+test('if it fails, the unsaved changes are still saved later', async () => {
+  const race = await startRace();
+  const fullDisk = jest.spyOn(race.phone.sql, 'runAsync').mockRejectedValue(new Error('full'));
+  await race.standUntil('5:00');
+  await race.services.eraser.deleteAllData();
+
+  fullDisk.mockRestore();
+  await race.waitUntil('6:00');
+
+  expect(await race.rows('races')).toMatchObject([{ state: 'finished' }]);
+});
+
 test('it does nothing during a race', async () => {
   const race = await startRace();
 

@@ -115,9 +115,25 @@ test('fixes that start the process are applied before any verdict', async () => 
   const fixes = race.runner.fixesUntil(race.at('4:50'), 201);
   await race.waitUntil('6:30');
 
-  await Promise.all([race.launch({ inForeground: false }), race.phone.deliver(fixes)]);
+  await race.launch({ inForeground: false });
+  await race.waitUntil('6:31');
+  await race.phone.deliver(fixes);
 
   expect(await race.rows('races')).toMatchObject([{ yards_completed: 1, state: 'running' }]);
+});
+
+test('a process started for each batch of fixes still warns a runner who stops short', async () => {
+  const race = await startRace();
+  await race.run({ metres: 186, finishingAt: '0:40' });
+
+  for (const time of ['0:45', '0:50', '0:55', '1:00']) {
+    race.kill();
+    await race.waitUntil(time);
+    await race.launch({ inForeground: false });
+    await race.phone.deliver([race.runner.fixHere(race.at(time))]);
+  }
+
+  expect(race.heard('stoppedShort')).toEqual(['0:55 stoppedShort by audio']);
 });
 
 describe('a database that cannot be used', () => {

@@ -55,6 +55,16 @@ test('"Start in 1 minute" replaces the cues of the old first bell', async () => 
   ]);
 });
 
+test('"Start in 1 minute" stops the count to the old bell', async () => {
+  const race = await startRace();
+  await race.waitUntil('-0:02.5');
+
+  race.services.race.startInOneMinute();
+  await race.waitUntil('0:10');
+
+  expect(race.spoken().slice(-2)).toEqual(['Three', 'One minute']);
+});
+
 test('"Start in 1 minute" does nothing once the first bell has rung', async () => {
   const race = await startRace();
   await race.waitUntil('0:00');

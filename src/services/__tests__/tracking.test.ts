@@ -62,13 +62,34 @@ test('a return to the foreground starts tracking again', async () => {
 describe('tracking that fails to start', () => {
   muteWarnings();
 
-  test('is reported to the runner', async () => {
+  const NOTICE = { body: expect.stringContaining("GPS couldn't start") };
+
+  test('is reported to the runner, once', async () => {
     const race = await launchPhone();
     jest.spyOn(race.devices.location, 'start').mockRejectedValue(new Error('refused'));
 
     await race.start(aFormat());
+    await race.waitUntil('0:00');
 
-    expect(race.phone.log.toasts).toEqual([expect.stringContaining("GPS couldn't start")]);
+    expect(race.phone.notifications.shown).toMatchObject([NOTICE]);
+  });
+
+  test('is reported when the phone was locked just after the tap on Start', async () => {
+    const race = await launchPhone();
+
+    await Promise.all([race.start(aFormat()), race.setForeground(false)]);
+
+    expect(race.phone.notifications.shown).toMatchObject([NOTICE]);
+  });
+
+  test('is tried again while the app is open', async () => {
+    const race = await launchPhone();
+    jest.spyOn(race.devices.location, 'start').mockRejectedValueOnce(new Error('refused'));
+
+    await race.start(aFormat());
+    await race.waitUntil('-3:50');
+
+    expect(race.phone.state.isTracking).toBe(true);
   });
 });
 
@@ -85,6 +106,10 @@ describe('location revoked mid-yard, with the phone in a pocket', () => {
 
   test('is said aloud, once', () => {
     expect(race.spoken().filter((text) => text === "Distance can't be tracked")).toHaveLength(1);
+  });
+
+  test('sounds an alert too, in case the voice is off', () => {
+    expect(race.heard('stoppedShort')).toHaveLength(1);
   });
 
   test('shows a notice that names the cause', () => {

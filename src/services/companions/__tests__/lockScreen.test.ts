@@ -102,6 +102,7 @@ describe('the Live Activity', () => {
     await race.waitUntil('1:00');
 
     await race.launch({ inForeground: false });
+    await race.phone.deliver([race.runner.fixHere(race.clock.now())]);
 
     expect(activities(race)).toMatchObject([
       { id: 'activity-1', glance: { current: { title: 'Yard 1' } } },
