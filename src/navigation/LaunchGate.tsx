@@ -8,7 +8,7 @@ import ScreenStack from './ScreenStack';
 
 /** Holds the splash until the database has answered, so that a launch opens on the right screen. */
 export default function LaunchGate() {
-  const { stores, launch, hideSplash } = useServices();
+  const { stores, launch, race, hideSplash } = useServices();
   const state = useSlice(stores.app, (app) => app.launch);
 
   useEffect(() => {
@@ -18,7 +18,8 @@ export default function LaunchGate() {
   if (state === 'loading') return null;
   if (state === 'ready') {
     return (
-      <ScreenGuard>
+      // Otherwise a Race over that keeps throwing would be all that the app could ever open.
+      <ScreenGuard onRecover={race.close}>
         <ScreenStack />
       </ScreenGuard>
     );

@@ -6,6 +6,7 @@ import {
   View,
   type TextInputProps,
 } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette, useStyles } from '../../hooks/usePalette';
 import { radius, space, TOUCH_TARGET } from '../../theme/measures';
 import type { Palette } from '../../theme/palettes';
@@ -27,6 +28,7 @@ export default function FieldPanel({ label, problem, onFocus, unit, ...input }: 
   const styles = useStyles(stylesFor);
   const flexBasis = 96 * useWindowDimensions().fontScale;
   const top = useRef(0);
+  useAnnouncement(problem);
 
   return (
     <Card style={styles.panel} onLayout={(event) => (top.current = event.nativeEvent.layout.y)}>
@@ -46,7 +48,7 @@ export default function FieldPanel({ label, problem, onFocus, unit, ...input }: 
         {unit}
       </View>
       {problem && (
-        <View accessible role="alert" aria-live="polite">
+        <View accessible role="alert">
           <IconLabel icon="alert-circle" tone="error" text={problem} />
         </View>
       )}

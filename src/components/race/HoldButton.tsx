@@ -20,25 +20,25 @@ export default function HoldButton({ label, actionLabel, onHeld }: HoldButtonPro
   const [held] = useState(() => new Animated.Value(0));
   const width = held.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
 
+  // Not onLongPress, which gives up unseen once a gloved thumb has drifted 10 points.
   function fill(): void {
     Animated.timing(held, {
       toValue: 1,
       duration: HOLD_MS,
       easing: Easing.linear,
       useNativeDriver: false,
-    }).start();
+    }).start(({ finished }) => finished && onHeld());
   }
 
   return (
     <Tappable
       label={label}
       style={styles.button}
-      delayLongPress={HOLD_MS}
       onPressIn={fill}
       onPressOut={() => held.setValue(0)}
-      onLongPress={onHeld}
-      accessibilityActions={[{ name: 'activate' }, { name: 'confirm', label: actionLabel }]}
+      accessibilityActions={[{ name: 'activate', label: actionLabel }]}
       onAccessibilityAction={onHeld}
+      onAccessibilityTap={onHeld}
     >
       <Animated.View style={[styles.fill, { width }]} />
       <AppText variant="button" centred style={styles.label}>

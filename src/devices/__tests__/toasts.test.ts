@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { toasts } from '../toasts';
 
@@ -7,4 +8,10 @@ test.each(['success', 'error'])('a toast shows its message in the %s tone', (ton
   toasts.show(tone, 'Nothing to export.');
 
   expect(Toast.show).toHaveBeenLastCalledWith({ type: tone, text1: 'Nothing to export.' });
+});
+
+test('a screen reader says the toast', () => {
+  toasts.show('error', 'Nothing to export.');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Nothing to export.');
 });

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { button, fire, openCorral, tap } from '../../../test/builders/testApp';
 
 async function openSheetAt(time) {
@@ -8,20 +9,25 @@ async function openSheetAt(time) {
   return app;
 }
 
-const holdFor = (duration) => userEvent.longPress(button('Hold to quit'), { duration });
+async function holdUntil(text) {
+  await fire(button('Hold to quit'), 'pressIn');
+  await screen.findByText(text, {}, { timeout: 30_000 });
+}
 
-test('holding for over 1.5 s quits, and leads to Race over', async () => {
+test('holding until the button has filled quits, and leads to Race over', async () => {
   await openSheetAt('1:00');
 
-  await holdFor(1700);
+  await holdUntil('Race over');
 
   expect(screen.getByText('Stopped in yard 1')).toBeOnTheScreen();
 });
 
-test('an ordinary long press does not quit', async () => {
+test('letting go early does not quit', async () => {
   const app = await openSheetAt('1:00');
 
-  await holdFor(600);
+  await fire(button('Hold to quit'), 'pressIn');
+  await fire(button('Hold to quit'), 'pressOut');
+  await act(() => sleep(2000));
 
   expect(app.state()).toBe('running');
 });
@@ -39,7 +45,7 @@ test('a runner who cannot hold quits by an accessibility action', async () => {
 test('quitting before the first bell returns to an empty Home', async () => {
   await openSheetAt('-1:00');
 
-  await fire(button('Hold to quit'), 'longPress');
+  await holdUntil(/No runs yet/);
 
   expect(screen.getByText(/No runs yet/)).toBeOnTheScreen();
 });

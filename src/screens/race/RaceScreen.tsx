@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLive } from '../../hooks/useLive';
 import { useServices } from '../../hooks/useServices';
 import { useSlice } from '../../hooks/useSlice';
@@ -36,11 +36,7 @@ export default function RaceScreen({ navigation }: ScreenProps<'Race'>) {
 function CurrentPhase() {
   const run = useLive(({ race }) => (hasEnded(race) ? race : null));
   const isResting = useLive(({ race }) => race.state === 'corral');
-  const announcement = useLive(phaseAnnouncement);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(useLive(phaseAnnouncement));
 
   if (run) return <RaceOverScreen run={run} />;
   return isResting ? <CorralScreen /> : <YardScreen />;
