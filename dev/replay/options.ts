@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { parseArgs } from 'node:util';
 import {
   CLASSIC,
@@ -66,7 +67,9 @@ function readArguments(args: string[]) {
   const given = tokens.flatMap((token) => {
     if (token.kind !== 'option') return [];
     if (!OPTION_NAMES.includes(token.name)) throw new Error(`unknown option ${token.rawName}`);
-    if (token.value === undefined) throw new Error(`${token.rawName} needs a value`);
+    if (token.value === undefined || token.value.startsWith('--')) {
+      throw new Error(`${token.rawName} needs a value`);
+    }
     return { name: token.name, value: token.value };
   });
   const valuesGiven = (name: string) =>
@@ -102,8 +105,11 @@ function parseFormat(option: (name: string) => string | undefined): FormatValues
 }
 
 function parseFirstBell(text: string): EpochMs {
-  const at = /^\d{4}-\d\d-\d\dT/.test(text.trim()) ? Date.parse(text.trim()) : NaN;
-  if (at % 1000 !== 0) {
+  const at = Date.parse(text.trim());
+  const day = text.trim().slice(0, 10);
+  // Date.parse alone takes 30 February, and forms that are not ISO.
+  const isIsoDay = dayjs(day).format('YYYY-MM-DD') === day;
+  if (!isIsoDay || at % 1000 !== 0) {
     throw new Error(`--first-bell must be an ISO time in whole seconds, not "${text}"`);
   }
   return at;

@@ -5,8 +5,6 @@ import { controls } from './controls';
 
 const STEP_MS = 50;
 
-export type WorldClock = ReturnType<typeof createWorldClock>;
-
 /** A timer between wake-ups would make a skipped hour take a minute, so this yields to promises. */
 async function settle(): Promise<void> {
   for (let turn = 0; turn < 20; turn++) await Promise.resolve();

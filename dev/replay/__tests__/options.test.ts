@@ -26,6 +26,8 @@ test.each([
   ['--course track', '--course must be loop or outAndBack'],
   [`--name ${'a'.repeat(41)}`, '--name must have from 1 to 40 characters'],
   ['--first-bell noon', '--first-bell must be an ISO time'],
+  ['--first-bell 2027-02-30T08:00:00Z', '--first-bell must be an ISO time'],
+  ['--name --yard-m 200', '--name needs a value'],
   ['--down 100', '--down must be FROM-TO'],
   ['--down 200-100', 'ends before it begins'],
   ['--down 0-100 --down 50-150', 'must not overlap'],
