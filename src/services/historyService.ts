@@ -44,12 +44,17 @@ export function createHistoryService(
       return lines;
     },
     async remove(run) {
+      // It leaves the list at once: wiping a long run's points takes seconds.
+      stores.history.setState(({ runs }) => ({ runs: runs.filter(({ id }) => id !== run.id) }));
       // An unsaved change that was retried later would bring the run back.
       const isDeleted =
         (await saves.flush()) &&
         (await attempt('delete a run', () => database.write((sql) => deleteRace(sql, run.id))));
-      if (!isDeleted) return toasts.show('error', t('runs.deleteFailed'));
-      stores.history.setState(({ runs }) => ({ runs: runs.filter(({ id }) => id !== run.id) }));
+      if (isDeleted) return;
+
+      const runs = [...stores.history.getState().runs, run];
+      stores.history.setState({ runs: runs.sort((a, b) => b.firstBellAt - a.firstBellAt) });
+      toasts.show('error', t('runs.deleteFailed'));
     },
   };
 }

@@ -26,13 +26,22 @@ test('a deleted run is still gone at the next launch', async () => {
   expect(runsOf(race)).toMatchObject([{ yardsCompleted: 3 }]);
 });
 
-test('a run that could not be deleted stays in the list', async () => {
+test('a deleted run leaves the list without waiting for the disk', async () => {
   const race = await phoneWithRuns([3]);
+  jest.spyOn(race.phone.sql, 'runAsync').mockReturnValue(new Promise(() => {}));
+
+  void race.services.history.remove(runsOf(race)[0]);
+
+  expect(runsOf(race)).toEqual([]);
+});
+
+test('a run that could not be deleted returns to its place', async () => {
+  const race = await phoneWithRuns([3, 5]);
   jest.spyOn(race.phone.sql, 'runAsync').mockRejectedValue(new Error('I/O'));
 
   await race.services.history.remove(runsOf(race)[0]);
 
-  expect(runsOf(race)).toHaveLength(1);
+  expect(runsOf(race).map(({ id }) => id)).toEqual(['run-2', 'run-1']);
 });
 
 describe('the route of 120 yards', () => {
