@@ -10,6 +10,8 @@ beforeEach(async () => {
   await sql.execAsync(readFileSync(require.resolve('./version1.sql'), 'utf8'));
   race = await launchPhone();
   race.kill();
+  // Brings the clock and the runner to where they were.
+  await race.run({ metres: 201, finishingAt: '0:40' });
   await race.run({ metres: 120, from: '5:00', finishingAt: '5:30' });
   await race.launch({ devices: { openDatabase: async () => sql } });
 });
