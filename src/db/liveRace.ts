@@ -3,7 +3,7 @@ import type { LiveRace, Progress } from '../race/liveRace';
 import type { SqlConnection } from '../types/devices';
 import { loadRace, saveRace } from './races';
 import { RACE_KEY } from './rows';
-import { saveTrackPoint } from './trackPoints';
+import { saveTrackPoints } from './trackPoints';
 import { loadLatestYard, saveYard } from './yards';
 
 export type RaceChanges = Omit<Step, 'cues'>;
@@ -17,7 +17,7 @@ export async function saveRaceChanges(sql: SqlConnection, changes: RaceChanges):
   );
   for (const doneYard of changes.doneYards) await saveYard(sql, doneYard);
   if (yard) await saveYard(sql, yard);
-  for (const point of changes.points) await saveTrackPoint(sql, race.id, point);
+  await saveTrackPoints(sql, race.id, changes.points);
 }
 
 /** Reads three rows, however long the race has run. */

@@ -2,28 +2,35 @@ import type { SqlConnection } from '../types/devices';
 import type { RoutePoint, TrackPoint, Yard } from '../types/race';
 import { RACE_KEY } from './rows';
 
-export async function saveTrackPoint(
+/** Keeps a statement well under SQLite's limit on parameters. */
+const POINTS_PER_STATEMENT = 200;
+
+/** Of two points with one sequence, the later replaces the earlier. */
+export async function saveTrackPoints(
   sql: SqlConnection,
   raceId: string,
-  point: TrackPoint,
+  points: TrackPoint[],
 ): Promise<void> {
-  await sql.runAsync(
-    `INSERT OR REPLACE INTO track_points (race_key, yard_index, sequence, t, lat, lon, accuracy_m,
-       speed_mps, altitude_m, accepted)
-     VALUES (${RACE_KEY}, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      raceId,
-      point.yardIndex,
-      point.sequence,
-      point.t,
-      point.lat,
-      point.lon,
-      point.accuracyM,
-      point.speedMps,
-      point.altitudeM,
-      Number(point.accepted),
-    ],
-  );
+  for (let from = 0; from < points.length; from += POINTS_PER_STATEMENT) {
+    const rows = points.slice(from, from + POINTS_PER_STATEMENT);
+    await sql.runAsync(
+      `INSERT OR REPLACE INTO track_points (race_key, yard_index, sequence, t, lat, lon, accuracy_m,
+         speed_mps, altitude_m, accepted)
+       VALUES ${rows.map(() => `(${RACE_KEY}, ?, ?, ?, ?, ?, ?, ?, ?, ?)`).join()}`,
+      rows.flatMap((point) => [
+        raceId,
+        point.yardIndex,
+        point.sequence,
+        point.t,
+        point.lat,
+        point.lon,
+        point.accuracyM,
+        point.speedMps,
+        point.altitudeM,
+        Number(point.accepted),
+      ]),
+    );
+  }
 }
 
 /** A yard's accepted points, in order. */

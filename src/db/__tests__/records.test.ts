@@ -3,7 +3,7 @@ import { openNodeSqlite } from '../../../test/fakes/nodeSqlite';
 import { createDatabase } from '../database';
 import { loadDefaultFormat, saveFormat } from '../formats';
 import { deleteRace, loadRuns, saveRace } from '../races';
-import { loadRoutePoints, saveTrackPoint } from '../trackPoints';
+import { loadRoutePoints, saveTrackPoints } from '../trackPoints';
 import { loadYards, saveYard } from '../yards';
 
 const unended = { state: 'corral', endedAt: null, endReason: null };
@@ -45,16 +45,29 @@ test('a yard comes back as it was saved', async () => {
 });
 
 test('a route holds the accepted points, exactly as recorded', async () => {
-  await saveTrackPoint(sql, 'run', aPoint());
-  await saveTrackPoint(sql, 'run', aPoint({ sequence: 1, accepted: false }));
+  await saveTrackPoints(sql, 'run', [aPoint(), aPoint({ sequence: 1, accepted: false })]);
 
   expect(await loadRoutePoints(sql, aYard())).toEqual([
     { t: 1000, lat: 52.334123456789, lon: -4.865123456789, altitudeM: null },
   ]);
 });
 
+test('a point that is rejected later in the same batch leaves the route', async () => {
+  await saveTrackPoints(sql, 'run', [aPoint(), aPoint({ accepted: false })]);
+
+  expect(await loadRoutePoints(sql, aYard())).toEqual([]);
+});
+
+test('four hours of fixes can be saved as one batch', async () => {
+  const points = Array.from({ length: 14_400 }, (_, sequence) => aPoint({ sequence }));
+
+  await saveTrackPoints(sql, 'run', points);
+
+  expect(await loadRoutePoints(sql, aYard())).toHaveLength(14_400);
+});
+
 test('deleting a race deletes its points', async () => {
-  await saveTrackPoint(sql, 'run', aPoint());
+  await saveTrackPoints(sql, 'run', [aPoint()]);
 
   await deleteRace(sql, 'run');
 
