@@ -9,8 +9,8 @@ export interface Controls {
   clockSpeed: number;
   /** How far the stand-in clock is ahead of the real one. */
   aheadMs: number;
-  /** How long the runner has stood still since the bell at `bellAt`. */
-  stood: { bellAt: number; seconds: number };
+  /** When the runner last stopped or set off, and at which second of the lap's fixes. */
+  lastChange: { at: number; second: number; isStanding: boolean };
   permissions: PermissionStatus;
   isDiskFull: boolean;
 }
@@ -22,7 +22,7 @@ export const controls = createStore(
       gps: 'run',
       clockSpeed: 1,
       aheadMs: 0,
-      stood: { bellAt: 0, seconds: 0 },
+      lastChange: { at: 0, second: 0, isStanding: false },
       permissions: {
         ...ALL_GRANTED,
         location: 'unasked',

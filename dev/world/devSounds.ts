@@ -1,5 +1,4 @@
 import { sounds } from '../../src/devices/sounds';
-import { attempt } from '../../src/services/attempt';
 import type { Sounds } from '../../src/types/devices';
 import { report } from './reports';
 
@@ -11,7 +10,8 @@ export function createDevSounds(isSkipping: () => boolean): Sounds {
       report('Sound', kind);
       // A browser refuses to play before the first click.
       const isBlocked = navigator.userActivation?.hasBeenActive === false;
-      if (!isBlocked && !isSkipping()) void attempt('play', () => sounds.play(kind, volume));
+      if (!isBlocked && !isSkipping())
+        sounds.play(kind, volume).catch(() => report('Sound', `${kind}, cut off`));
     },
   };
 }

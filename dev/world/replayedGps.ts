@@ -15,17 +15,21 @@ export function createReplayedGps(clock: Clock, deliver: (fix: Fix) => void) {
     const sinceBellMs =
       (now - course.race.firstBellAt) % (course.race.formatSnapshot.intervalSec * 1000);
     const bellAt = now - sinceBellMs;
-    const { gps, stood } = controls.getState();
+    const { gps, lastChange } = controls.getState();
+    const from = lastChange.at >= bellAt ? lastChange : { at: bellAt, second: 0 };
+    const second = from.second + (lastChange.isStanding ? 0 : (now - from.at) / 1000);
     const isStanding = gps === 'stop';
-    const seconds = (stood.bellAt === bellAt ? stood.seconds : 0) + (isStanding ? 1 : 0);
-    if (isStanding) controls.setState({ stood: { bellAt, seconds } });
+    if (isStanding !== lastChange.isStanding) {
+      controls.setState({ lastChange: { at: now, second, isStanding } });
+    }
 
-    const fix = course.lap[sinceBellMs / 1000 - seconds];
+    const fix = course.lap[second];
     return fix ? { ...fix, t: now, speedMps: isStanding ? 0 : fix.speedMps } : inChair;
   }
 
   function tick(second: EpochMs): void {
-    if (controls.getState().gps !== 'lost') deliver(fixNow(second));
+    const fix = fixNow(second);
+    if (controls.getState().gps !== 'lost') deliver(fix);
     clock.wakeAt(second + 1000, () => tick(second + 1000));
   }
 
