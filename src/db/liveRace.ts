@@ -16,7 +16,8 @@ export async function saveRaceChanges(sql: SqlConnection, changes: RaceChanges):
     [race.id, JSON.stringify(progress)],
   );
   for (const doneYard of changes.doneYards) await saveYard(sql, doneYard);
-  if (yard) await saveYard(sql, yard);
+  // A done yard was saved above when it finished, and no fix of the rest changes it.
+  if (yard && yard.status !== 'done') await saveYard(sql, yard);
   await saveTrackPoints(sql, race.id, changes.points);
 }
 
