@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { AccessibilityInfo } from 'react-native';
 import { button, openApp, tap, type } from '../../../test/builders/testApp';
 
 let app;
@@ -45,6 +46,14 @@ test('a distance with two marks is told why', async () => {
   await type('Yard distance', '1,000.5');
 
   expect(screen.getByText(/at most one comma or dot/)).toBeOnTheScreen();
+});
+
+test("a screen reader hears a field's error", async () => {
+  await type('Interval', '3');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Interval must be 5–240 minutes.',
+  );
 });
 
 test('a missing name is pointed out once nothing else is wrong', async () => {

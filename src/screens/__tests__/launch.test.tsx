@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { openApp, openCorral, tap } from '../../../test/builders/testApp';
+import { button, openApp, openCorral, tap } from '../../../test/builders/testApp';
 import { muteWarnings } from '../../../test/builders/testRace';
 import { settle } from '../../../test/fakes/nodeClock';
 
@@ -80,4 +80,16 @@ test('a screen that throws offers a way back to the race, which has gone on', as
   await tap('Back to Loneyard');
 
   expect(screen.getByLabelText('Yards done: 2')).toBeOnTheScreen();
+});
+
+test('a Race over that keeps throwing leads back to Home', async () => {
+  const reactLog = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await openCorral();
+  delete app.services.health;
+  await app.waitUntil('6:00');
+  reactLog.mockRestore();
+
+  await tap('Back to Loneyard');
+
+  expect(button('New race')).toBeEnabled();
 });
