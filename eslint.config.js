@@ -3,7 +3,7 @@ const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
 const SHIPPED = ['./src', './modules', './App.tsx', './index.tsx'];
-const PURE = ['./src/race', './src/export'];
+const PURE = ['./src/race', './src/export', './src/companions'];
 const VIEWS = ['./src/screens', './src/components', './src/hooks', './src/navigation'];
 const TESTS = ['**/__tests__/**', 'test/**'];
 
@@ -44,7 +44,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{race,export,db,services,stores}/**'],
+    files: ['src/{race,export,companions,db,services,stores}/**'],
     ignores: TESTS,
     rules: {
       'no-restricted-globals': [

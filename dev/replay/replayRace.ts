@@ -1,5 +1,5 @@
-import { isUnderWay } from '../../src/race/liveRace';
 import type { Services } from '../../src/services/createServices';
+import { raceUnderWay } from '../../src/stores/raceUnderWay';
 import type { EpochMs } from '../../src/types/race';
 import { createFakePhone, type FakePhone } from '../../test/fakes/fakePhone';
 import { openNodeSqlite } from '../../test/fakes/nodeSqlite';
@@ -62,7 +62,7 @@ export async function replayRace(
   }
 
   const intervalMs = format.intervalSec * 1000;
-  while (isUnderWay(services.stores.race.getState().live)) {
+  while (raceUnderWay(services.stores)) {
     await clock.advanceTo(clock.now() + intervalMs);
   }
   await clock.advanceTo(clock.now() + 2 * intervalMs);

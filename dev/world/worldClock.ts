@@ -1,5 +1,6 @@
 import { timerClock } from '../../src/devices/timerClock';
 import type { EpochMs } from '../../src/types/race';
+import { createQueue } from '../../src/utils/queue';
 import { createVirtualClock } from '../standIns/virtualClock';
 import { controls } from './controls';
 
@@ -13,13 +14,12 @@ async function settle(): Promise<void> {
 /** A clock that keeps pace with the real one, runs faster, or skips. No wake-up is passed over. */
 export function createWorldClock() {
   const virtual = createVirtualClock(Date.now() + controls.getState().aheadMs, settle);
-  let advancing = Promise.resolve();
+  const inOrder = createQueue();
 
   function advance(extraMs: number): Promise<void> {
     if (extraMs > 0) controls.setState(({ aheadMs }) => ({ aheadMs: aheadMs + extraMs }));
     const target = Date.now() + controls.getState().aheadMs;
-    advancing = advancing.then(() => virtual.advanceTo(target));
-    return advancing;
+    return inOrder(() => virtual.advanceTo(target));
   }
 
   async function keepPace(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { PermissionStatus } from '../types/permissions';
+import type { PermissionStatus, SettingsPage } from '../types/permissions';
 
 export type LocationProblem = 'denied' | 'approximate' | 'switchedOff';
 export type BellRisk = 'notifications' | 'exactAlarms' | 'volume';
@@ -7,6 +7,10 @@ export type BellRisk = 'notifications' | 'exactAlarms' | 'volume';
 export function locationProblem({ location }: PermissionStatus): LocationProblem | null {
   if (location === 'granted') return null;
   return location === 'unasked' ? 'denied' : location;
+}
+
+export function locationSettingsPage(location: PermissionStatus['location']): SettingsPage {
+  return location === 'switchedOff' ? 'locationServices' : 'app';
 }
 
 /** What could make the runner miss a bell. None of these blocks a race. */

@@ -6,9 +6,10 @@ import {
   watchdogBackup,
   type Backup,
 } from '../race/backups';
-import { hasEnded, isUnderWay, type LiveRace } from '../race/liveRace';
+import { isUnderWay, type LiveRace } from '../race/liveRace';
 import type { TimedCue } from '../race/schedule';
 import type { Stores } from '../stores/createStores';
+import { raceUnderWay } from '../stores/raceUnderWay';
 import type { Devices } from '../types/devices';
 import type { EpochMs } from '../types/race';
 import { createAlarm } from './alarm';
@@ -57,8 +58,8 @@ export function createBackupService(devices: Devices, stores: Stores): BackupSer
 
   function update(): void {
     const now = devices.clock.now();
-    const { live } = stores.race.getState();
-    const ahead = live && !hasEnded(live.race) ? backupsAhead(live, now) : [];
+    const live = raceUnderWay(stores);
+    const ahead = live ? backupsAhead(live, now) : [];
     const unconfirmed = backups
       .filter(({ cueAt, ringAt }) => cueAt <= now && now < ringAt)
       // "Start in 1 minute" gives a cue a new instant.
@@ -67,7 +68,7 @@ export function createBackupService(devices: Devices, stores: Stores): BackupSer
     ledger.match(backups, now);
 
     const takeOvers = ahead.map((backup) => takeOverAt(backup, now)).filter((at) => at > now);
-    if (!live || ahead.length === 0) alarm.clear();
+    if (!live) alarm.clear();
     else alarm.setFor(Math.min(nextRenewalAt(live.race, now), ...takeOvers));
   }
 

@@ -1,8 +1,8 @@
 import { deleteAllRecords, scrubFiles } from '../db/erase';
 import { saveSettings } from '../db/settings';
 import { t } from '../i18n';
-import { isUnderWay } from '../race/liveRace';
 import type { Stores } from '../stores/createStores';
+import { raceUnderWay } from '../stores/raceUnderWay';
 import type { Devices } from '../types/devices';
 import { attempt } from './attempt';
 import type { Storage } from './saveService';
@@ -33,7 +33,7 @@ export function createEraseService(
 
   return {
     async deleteAllData() {
-      if (isUnderWay(stores.race.getState().live)) return;
+      if (raceUnderWay(stores)) return;
       if (await attempt('delete all data', erase)) toasts.show('success', t('settings.deleted'));
       else toasts.show('error', t('settings.deleteFailed'));
     },

@@ -3,8 +3,8 @@ import { loadDefaultFormat } from '../db/formats';
 import { loadLiveRace } from '../db/liveRace';
 import { loadRuns } from '../db/races';
 import { loadSettings } from '../db/settings';
-import { isUnderWay } from '../race/liveRace';
 import type { Stores } from '../stores/createStores';
+import { raceUnderWay } from '../stores/raceUnderWay';
 import type { Devices, SqlConnection } from '../types/devices';
 import type { Fix } from '../types/race';
 import { attempt } from './attempt';
@@ -49,7 +49,7 @@ export function createLaunchService(
 
     const fixes = earlyFixes.splice(0);
     const resuming = stored.live && race.resume(stored.live, fixes);
-    if (!isUnderWay(stores.race.getState().live)) {
+    if (!raceUnderWay(stores)) {
       tracking.matchRace();
       void attempt('clear old notifications', notifications.cancelAll);
     }

@@ -1,8 +1,8 @@
 import { t } from '../i18n';
 import { gpsSignal } from '../race/gpsSignal';
-import { isUnderWay } from '../race/liveRace';
 import { locationProblem } from '../race/readiness';
 import type { Stores } from '../stores/createStores';
+import { raceUnderWay } from '../stores/raceUnderWay';
 import type { Devices } from '../types/devices';
 import { attempt } from './attempt';
 import type { CueService } from './cueService';
@@ -18,7 +18,8 @@ export function watchForLostLocation(
 ): void {
   let checkedAt = -Infinity;
 
-  function warn(title: string, body: string): void {
+  function warn(body: string): void {
+    const title = t('permissions.cannotTrack');
     cues.warn(title);
     void attempt('show a notice', () => notifications.show({ id: 'locationLost', title, body }));
   }
@@ -34,12 +35,12 @@ export function watchForLostLocation(
   stores.permissions.subscribe(({ status }, before) => {
     const problem = status && locationProblem(status);
     const isNew = status?.location !== before.status?.location;
-    if (!problem || !isNew || !isUnderWay(stores.race.getState().live)) return;
-    warn(t('permissions.cannotTrack'), t(`permissions.problem.${problem}`));
+    if (!problem || !isNew || !raceUnderWay(stores)) return;
+    warn(t(`permissions.problem.${problem}`));
   });
 
   stores.app.subscribe(({ tracking }, before) => {
     if (tracking !== 'failedToStart' || tracking === before.tracking) return;
-    warn(t('permissions.cannotTrack'), t('race.trackingFailed'));
+    warn(t('race.trackingFailed'));
   });
 }

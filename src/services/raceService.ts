@@ -2,16 +2,11 @@ import { closeLiveRace } from '../db/liveRace';
 import { deleteRace } from '../db/races';
 import { catchUp, nextCatchUpAt, resume, stepTo, type Step } from '../race/catchUp';
 import { isTimed, type Cue } from '../race/cues';
-import {
-  createLiveRace,
-  hasEnded,
-  isUnderWay,
-  startInOneMinute,
-  type LiveRace,
-} from '../race/liveRace';
+import { createLiveRace, hasEnded, startInOneMinute, type LiveRace } from '../race/liveRace';
 import { firstBellAfter } from '../race/schedule';
 import { quitRace } from '../race/verdict';
 import type { Stores } from '../stores/createStores';
+import { raceUnderWay } from '../stores/raceUnderWay';
 import type { Devices } from '../types/devices';
 import type { EpochMs, Fix, Format } from '../types/race';
 import { createAlarm } from './alarm';
@@ -54,11 +49,6 @@ export function createRaceService(
   const record = createRaceRecorder(saves);
   const alarm = createAlarm(clock, () => void catchUpNow());
 
-  function raceUnderWay(): LiveRace | null {
-    const { live } = stores.race.getState();
-    return isUnderWay(live) ? live : null;
-  }
-
   async function play(cue: Cue): Promise<void> {
     const hasPlayed = await cues.play(cue);
     if (hasPlayed && isTimed(cue)) backups.confirmPlayed(cue);
@@ -74,14 +64,14 @@ export function createRaceService(
   }
 
   async function catchUpNow(fixes: Fix[] = []): Promise<void> {
-    const live = raceUnderWay();
+    const live = raceUnderWay(stores);
     if (live) await take(catchUp(live, fixes, clock.now()));
   }
 
   /** A tap may come between a bell and its wake-up. */
   function caughtUpRace(): LiveRace | null {
     void catchUpNow();
-    return raceUnderWay();
+    return raceUnderWay(stores);
   }
 
   function discard({ race }: LiveRace): void {
@@ -93,7 +83,7 @@ export function createRaceService(
   return {
     async start(format, firstBellAt) {
       const status = await permissions.refresh();
-      if (raceUnderWay()) return true;
+      if (raceUnderWay(stores)) return true;
       if (status?.location !== 'granted') return false;
 
       const now = clock.now();

@@ -1,5 +1,6 @@
 import { isUnderWay } from '../race/liveRace';
 import type { Stores } from '../stores/createStores';
+import { raceUnderWay } from '../stores/raceUnderWay';
 import type { Devices } from '../types/devices';
 import { createAlarm } from './alarm';
 import { attempt } from './attempt';
@@ -41,7 +42,7 @@ export function createTrackingService(
 
   function matchRace(): void {
     alarm.clear();
-    if (!isUnderWay(stores.race.getState().live)) stop();
+    if (!raceUnderWay(stores)) stop();
     else if (stores.app.getState().inForeground) void start();
   }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
+import { locationSettingsPage } from '../../race/readiness';
 import { space } from '../../theme/measures';
 import type { PermissionStatus, SettingsPage } from '../../types/permissions';
 import Icon, { type IconName } from '../common/Icon';
@@ -13,9 +14,9 @@ interface PermissionRowProps {
   onOpenSettings: (page: SettingsPage) => void;
 }
 
-const ROWS: Record<keyof PermissionStatus, { icon: IconName; page: SettingsPage }> = {
-  location: { icon: 'navigate', page: 'app' },
-  backgroundLocation: { icon: 'lock-closed', page: 'app' },
+const ROWS: Record<keyof PermissionStatus, { icon: IconName; page?: SettingsPage }> = {
+  location: { icon: 'navigate' },
+  backgroundLocation: { icon: 'lock-closed' },
   notifications: { icon: 'notifications', page: 'notifications' },
   exactAlarms: { icon: 'alarm', page: 'exactAlarms' },
   unrestrictedBattery: { icon: 'battery-half', page: 'battery' },
@@ -50,7 +51,7 @@ export default function PermissionRow({ permission, status, onOpenSettings }: Pe
   return (
     <Tappable
       label={t('permissions.changeLabel', { name, status: statusText })}
-      onPress={() => onOpenSettings(status === 'switchedOff' ? 'locationServices' : page)}
+      onPress={() => onOpenSettings(page ?? locationSettingsPage(status))}
     >
       {row}
     </Tappable>

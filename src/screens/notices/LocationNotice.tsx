@@ -2,14 +2,14 @@ import Banner from '../../components/common/Banner';
 import { useServices } from '../../hooks/useServices';
 import { useSlice } from '../../hooks/useSlice';
 import { t } from '../../i18n';
-import { locationProblem } from '../../race/readiness';
+import { locationProblem, locationSettingsPage } from '../../race/readiness';
 
 export default function LocationNotice() {
   const { stores, permissions } = useServices();
   const problem = useSlice(stores.permissions, ({ status }) => status && locationProblem(status));
   if (!problem) return null;
 
-  const page = problem === 'switchedOff' ? 'locationServices' : 'app';
+  const page = locationSettingsPage(problem);
   return (
     <Banner
       icon="navigate"

@@ -1,8 +1,8 @@
 import { glanceAt } from '../../companions/glance';
 import { t } from '../../i18n';
-import { hasEnded } from '../../race/liveRace';
 import { bellAt } from '../../race/schedule';
 import type { Stores } from '../../stores/createStores';
+import { raceUnderWay } from '../../stores/raceUnderWay';
 import type { LiveActivities, ShownActivity } from '../../types/companions';
 import type { Devices } from '../../types/devices';
 import type { Race } from '../../types/race';
@@ -24,9 +24,9 @@ export function createActivityRefresh(
   /** Finds this race's activity, whichever process started it, and ends every other. */
   async function adopt(): Promise<ShownActivity | undefined> {
     const shown = await activities.list();
-    const race = stores.race.getState().live?.race;
+    const race = raceUnderWay(stores)?.race;
     const [newest] = shown
-      .filter(({ raceId, isLive }) => isLive && raceId === race?.id && !hasEnded(race))
+      .filter(({ raceId, isLive }) => isLive && raceId === race?.id)
       .sort((a, b) => b.startedAt - a.startedAt);
     for (const { id } of shown) {
       if (id !== newest?.id) await activities.end(id);
@@ -43,8 +43,8 @@ export function createActivityRefresh(
 
   return async () => {
     const activity = await adopt();
-    const { live } = stores.race.getState();
-    if (!live || hasEnded(live.race)) return;
+    const live = raceUnderWay(stores);
+    if (!live) return;
 
     const glance = glanceAt(live, stores.settings.getState().unit);
     if (activity) await activities.update(activity.id, glance);

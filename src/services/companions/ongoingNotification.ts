@@ -1,7 +1,7 @@
 import { glanceAt } from '../../companions/glance';
-import { hasEnded } from '../../race/liveRace';
 import { VERDICT_WAIT_MS } from '../../race/verdict';
 import type { Stores } from '../../stores/createStores';
+import { raceUnderWay } from '../../stores/raceUnderWay';
 import type { OngoingNotification } from '../../types/companions';
 import type { Devices } from '../../types/devices';
 import type { Refresh } from './keepFresh';
@@ -14,8 +14,8 @@ export function createNotificationRefresh(
   stores: Stores,
 ): Refresh {
   return () => {
-    const { live } = stores.race.getState();
-    if (!live || hasEnded(live.race)) return notification.hide();
+    const live = raceUnderWay(stores);
+    if (!live) return notification.hide();
 
     const face = glanceAt(live, stores.settings.getState().unit).current;
     // Android counts on below zero, so a dead app's notification has to leave at the bell.
