@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import {
   CLASSIC,
   draftOf,
-  INTERVAL_MIN,
+  INTERVAL_MINUTES,
   NAME_LENGTH,
   problemsOf,
   valuesOf,
@@ -101,7 +101,7 @@ function parseFormat(option: (name: string) => string | undefined): FormatValues
   const range = ({ min, max }: { min: number; max: number }) => `from ${min} to ${max}`;
   if (problems.distance) throw new Error(`--yard-m must be ${range(YARD_DISTANCE_M)}`);
   if (problems.name) throw new Error(`--name must have ${range(NAME_LENGTH)} characters`);
-  throw new Error(`--interval-min must be a whole number ${range(INTERVAL_MIN)}`);
+  throw new Error(`--interval-min must be a whole number ${range(INTERVAL_MINUTES)}`);
 }
 
 function parseFirstBell(text: string): EpochMs {

@@ -1,5 +1,5 @@
 import type { Services } from '../../src/services/createServices';
-import { raceUnderWay } from '../../src/stores/raceUnderWay';
+import { raceUnderWay } from '../../src/stores/raceStore';
 import type { EpochMs } from '../../src/types/race';
 import { createFakePhone, type FakePhone } from '../../test/fakes/fakePhone';
 import { openNodeSqlite } from '../../test/fakes/nodeSqlite';

@@ -2,11 +2,11 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePalette } from '../hooks/usePalette';
 import { useServices } from '../hooks/useServices';
-import { useStillMotion } from '../hooks/useStillMotion';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import HomeScreen from '../screens/home/HomeScreen';
 import RaceScreen from '../screens/race/RaceScreen';
 import HistoryScreen from '../screens/runs/HistoryScreen';
-import PastRunScreen from '../screens/runs/PastRunScreen';
+import RunDetailScreen from '../screens/runs/RunDetailScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import FormatSetupScreen from '../screens/setup/FormatSetupScreen';
 import PermissionsScreen from '../screens/setup/PermissionsScreen';
@@ -17,7 +17,7 @@ const Stack = createNativeStackNavigator<Routes>();
 export default function ScreenStack() {
   const { stores } = useServices();
   const { page } = usePalette();
-  const animation = useStillMotion() ? 'none' : 'default';
+  const animation = useReducedMotion() ? 'none' : 'default';
 
   return (
     <NavigationContainer
@@ -30,7 +30,7 @@ export default function ScreenStack() {
         <Stack.Screen name="Permissions" component={PermissionsScreen} />
         <Stack.Screen name="Race" component={RaceScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="PastRun" component={PastRunScreen} />
+        <Stack.Screen name="RunDetail" component={RunDetailScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

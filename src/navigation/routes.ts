@@ -7,7 +7,7 @@ export type Routes = {
   /** Corral, Running or Race over, as the race stands. */
   Race: undefined;
   History: undefined;
-  PastRun: { runId: string };
+  RunDetail: { runId: string };
   Settings: undefined;
 };
 

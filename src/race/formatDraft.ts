@@ -4,7 +4,7 @@ import { exactDistanceText, METRES_PER_UNIT } from '../utils/distanceText';
 
 export const NAME_LENGTH = { min: 1, max: 40 };
 export const YARD_DISTANCE_M = { min: 100, max: 100_000 };
-export const INTERVAL_MIN = { min: 5, max: 240 };
+export const INTERVAL_MINUTES = { min: 5, max: 240 };
 
 export type FormatValues = Omit<Format, 'id' | 'isDefault'>;
 
@@ -97,7 +97,7 @@ function distanceProblem(distanceM: number | null): FormatProblems['distance'] {
 
 function intervalProblem(minutes: number | null): FormatProblems['interval'] {
   if (minutes === null || !Number.isInteger(minutes)) return 'notWhole';
-  return isWithin(minutes, INTERVAL_MIN) ? null : 'outOfRange';
+  return isWithin(minutes, INTERVAL_MINUTES) ? null : 'outOfRange';
 }
 
 /** Digits with at most one decimal mark, which may be a comma or a dot. */

@@ -1,22 +1,22 @@
 import { createDatabase } from '../db/database';
 import { createStores } from '../stores/createStores';
 import type { Devices } from '../types/devices';
-import { createAnalyticsService } from './analyticsService';
-import { createBackupService } from './backupService';
-import { followRace } from './companions/followRace';
-import { createHealthService } from './companions/healthService';
-import { createCueService } from './cueService';
-import { createEraseService } from './eraseService';
-import { createExportService } from './exportService';
-import { createFormatService } from './formatService';
-import { createHistoryService } from './historyService';
+import { createAnalyticsService } from './analytics/analyticsService';
+import { createBackupBellService } from './cues/backupBellService';
+import { followRace } from './companions/companionService';
+import { createHealthService } from './runs/healthService';
+import { createCueService } from './cues/cueService';
+import { createEraseService } from './storage/eraseService';
+import { createExportService } from './runs/exportService';
+import { createFormatService } from './setup/formatService';
+import { createHistoryService } from './runs/historyService';
 import { createLaunchService } from './launchService';
-import { watchForLostLocation } from './locationWatch';
-import { createPermissionService } from './permissionService';
-import { createRaceService } from './raceService';
-import { createSaveService } from './saveService';
-import { createSettingsService, freshSettings } from './settingsService';
-import { createTrackingService } from './trackingService';
+import { watchForLostLocation } from './race/lostLocationService';
+import { createPermissionService } from './setup/permissionService';
+import { createRaceService } from './race/raceService';
+import { createSaveService } from './storage/saveService';
+import { createSettingsService, freshSettings } from './setup/settingsService';
+import { createTrackingService } from './race/trackingService';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -32,7 +32,7 @@ export function createServices(devices: Devices) {
   const permissions = createPermissionService(devices, stores);
   const cues = createCueService(devices, stores);
   const tracking = createTrackingService(devices, stores);
-  const backups = createBackupService(devices, stores);
+  const backups = createBackupBellService(devices, stores);
   const race = createRaceService(devices, stores, { saves, cues, backups, permissions });
   const launch = createLaunchService(devices, stores, {
     database,

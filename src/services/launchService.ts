@@ -4,14 +4,14 @@ import { loadLiveRace } from '../db/liveRace';
 import { loadRuns } from '../db/races';
 import { loadSettings } from '../db/settings';
 import type { Stores } from '../stores/createStores';
-import { raceUnderWay } from '../stores/raceUnderWay';
+import { raceUnderWay } from '../stores/raceStore';
 import type { Devices, SqlConnection } from '../types/devices';
 import type { Fix } from '../types/race';
 import { attempt } from './attempt';
-import type { PermissionService } from './permissionService';
-import type { RaceService } from './raceService';
-import type { SettingsService } from './settingsService';
-import type { TrackingService } from './trackingService';
+import type { PermissionService } from './setup/permissionService';
+import type { RaceService } from './race/raceService';
+import type { SettingsService } from './setup/settingsService';
+import type { TrackingService } from './race/trackingService';
 
 /** Android holds back the fixes that started a process for a second. */
 const WAIT_FOR_FIXES_MS = 3000;

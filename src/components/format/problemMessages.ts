@@ -1,6 +1,6 @@
 import { t } from '../../i18n';
 import {
-  INTERVAL_MIN,
+  INTERVAL_MINUTES,
   NAME_LENGTH,
   problemsOf,
   YARD_DISTANCE_M,
@@ -27,7 +27,7 @@ export function problemMessages(draft: FormatDraft) {
         : null,
     interval:
       interval && shows(draft.intervalText)
-        ? t(`format.problem.interval.${interval}`, INTERVAL_MIN)
+        ? t(`format.problem.interval.${interval}`, INTERVAL_MINUTES)
         : null,
   };
 }

@@ -81,7 +81,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           <SectionTitle text={t('home.lastRun')} />
           <Tappable
             label={runSummary(lastRun, unit)}
-            onPress={() => navigation.navigate('PastRun', { runId: lastRun.id })}
+            onPress={() => navigation.navigate('RunDetail', { runId: lastRun.id })}
           >
             <RunCard run={lastRun} unit={unit} />
           </Tappable>

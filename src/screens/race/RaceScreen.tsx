@@ -10,7 +10,7 @@ import { hasEnded, type LiveRace } from '../../race/liveRace';
 import CorralScreen from './CorralScreen';
 import LiveProvider from './LiveProvider';
 import RaceOverScreen from './RaceOverScreen';
-import YardScreen from './YardScreen';
+import RunningScreen from './RunningScreen';
 
 /** One route for the whole race, so that a bell needs no navigation. */
 export default function RaceScreen({ navigation }: ScreenProps<'Race'>) {
@@ -39,7 +39,7 @@ function CurrentPhase() {
   useAnnouncement(useLive(phaseAnnouncement));
 
   if (run) return <RaceOverScreen run={run} />;
-  return isResting ? <CorralScreen /> : <YardScreen />;
+  return isResting ? <CorralScreen /> : <RunningScreen />;
 }
 
 function phaseAnnouncement(live: LiveRace): string {

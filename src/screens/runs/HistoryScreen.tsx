@@ -17,7 +17,7 @@ import HistoryRow from './HistoryRow';
 export default function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const runs = useSlice(useServices().stores.history, (history) => history.runs);
   const best = usePersonalBest();
-  const open = (run: Run) => navigation.navigate('PastRun', { runId: run.id });
+  const open = (run: Run) => navigation.navigate('RunDetail', { runId: run.id });
 
   return (
     <PageFrame>

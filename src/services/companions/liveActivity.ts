@@ -2,7 +2,7 @@ import { glanceAt } from '../../companions/glance';
 import { t } from '../../i18n';
 import { bellAt } from '../../race/schedule';
 import type { Stores } from '../../stores/createStores';
-import { raceUnderWay } from '../../stores/raceUnderWay';
+import { raceUnderWay } from '../../stores/raceStore';
 import type { LiveActivities, ShownActivity } from '../../types/companions';
 import type { Devices } from '../../types/devices';
 import type { Race } from '../../types/race';

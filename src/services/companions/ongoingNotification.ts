@@ -1,7 +1,7 @@
 import { glanceAt } from '../../companions/glance';
 import { VERDICT_WAIT_MS } from '../../race/verdict';
 import type { Stores } from '../../stores/createStores';
-import { raceUnderWay } from '../../stores/raceUnderWay';
+import { raceUnderWay } from '../../stores/raceStore';
 import type { OngoingNotification } from '../../types/companions';
 import type { Devices } from '../../types/devices';
 import type { Refresh } from './keepFresh';

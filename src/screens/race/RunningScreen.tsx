@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import Chip from '../../components/common/Chip';
+import FigureGrid from '../../components/common/FigureGrid';
+import { useLive } from '../../hooks/useLive';
+import { t } from '../../i18n';
+import { space } from '../../theme/measures';
+import RacePage from './RacePage';
+import YardAlert from './YardAlert';
+import { Covered, DistanceToGo, ExpectedRest, Pace, TimeLeft, YardProgress } from './YardFigures';
+
+export default function RunningScreen() {
+  const yard = useLive(({ race }) => race.yardsCompleted + 1);
+  return (
+    <RacePage phaseChip={<Chip icon="walk" tone="orange" text={t('race.yard', { yard })} />}>
+      <View style={styles.alertSlot}>
+        <YardAlert />
+      </View>
+      <View style={styles.main}>
+        <DistanceToGo />
+        <YardProgress />
+        <TimeLeft />
+      </View>
+      <FigureGrid>
+        <Covered />
+        <Pace />
+        <ExpectedRest />
+      </FigureGrid>
+    </RacePage>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Kept free, so that no figure jumps when an alert appears.
+  alertSlot: { minHeight: 48 },
+  main: { flexGrow: 1, justifyContent: 'center', gap: space.gutter, paddingBottom: space.medium },
+});

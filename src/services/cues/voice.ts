@@ -1,0 +1,48 @@
+import type { Stores } from '../../stores/createStores';
+import type { Devices } from '../../types/devices';
+import type { EpochMs } from '../../types/race';
+import { createAlarm } from '../alarm';
+import { attempt } from '../attempt';
+
+interface Line {
+  at: EpochMs;
+  words: () => string | null;
+}
+
+/** Says lines at their instants, in order, and never over a sound. */
+export interface Voice {
+  sayAt: (at: EpochMs, words: Line['words']) => void;
+  /** Holds back the lines that wait until a sound has ended. */
+  holdUntil: (at: EpochMs) => void;
+  hush: () => void;
+}
+
+export function createVoice({ clock, speech }: Devices, stores: Stores): Voice {
+  let lines: Line[] = [];
+  const alarm = createAlarm(clock, sayDueLines);
+
+  function setLines(next: Line[]): void {
+    lines = next;
+    if (lines.length === 0) alarm.clear();
+    else alarm.setFor(Math.min(...lines.map((line) => line.at)));
+  }
+
+  function sayDueLines(): void {
+    const now = clock.now();
+    const due = lines.filter(({ at }) => at <= now);
+    setLines(lines.filter(({ at }) => at > now));
+
+    const { voice, volume } = stores.settings.getState();
+    if (!voice) return;
+    for (const line of due) {
+      const words = line.words();
+      if (words) void attempt('speak', () => speech.say(words, volume));
+    }
+  }
+
+  return {
+    sayAt: (at, words) => setLines([...lines, { at, words }]),
+    holdUntil: (at) => setLines(lines.map((line) => ({ ...line, at: Math.max(line.at, at) }))),
+    hush: () => setLines([]),
+  };
+}

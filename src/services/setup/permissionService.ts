@@ -1,0 +1,40 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { t } from '../../i18n';
+import type { Stores } from '../../stores/createStores';
+import type { Devices } from '../../types/devices';
+import type { PermissionStatus, SettingsPage } from '../../types/permissions';
+import { attempt } from '../attempt';
+
+export interface PermissionService {
+  /** Resolves to the last known status if the phone does not answer. */
+  refresh: () => Promise<PermissionStatus | null>;
+  request: () => Promise<void>;
+  openSettings: (page: SettingsPage) => Promise<void>;
+}
+
+export function createPermissionService(
+  { permissions, toasts }: Devices,
+  stores: Stores,
+): PermissionService {
+  async function refresh(): Promise<PermissionStatus | null> {
+    await attempt('read the permissions', async () => {
+      const status = await permissions.read();
+      const hasChanged = !shallow(status, stores.permissions.getState().status);
+      if (hasChanged) stores.permissions.setState({ status });
+    });
+    return stores.permissions.getState().status;
+  }
+
+  return {
+    refresh,
+    async request() {
+      const wasAsked = await attempt('ask for permissions', permissions.request);
+      if (!wasAsked) toasts.show('error', t('permissions.askFailed'));
+      await refresh();
+    },
+    async openSettings(page) {
+      const hasOpened = await attempt('open settings', () => permissions.openSettings(page));
+      if (!hasOpened) toasts.show('error', t('permissions.settingsFailed'));
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import type { Database, Job } from '../../db/database';
+import { t } from '../../i18n';
+import type { Stores } from '../../stores/createStores';
+import type { Devices } from '../../types/devices';
+import { createQueue } from '../../utils/queue';
+import { createAlarm } from '../alarm';
+import { attempt } from '../attempt';
+
+const RETRY_AFTER_MS = 5000;
+
+/** Writes changes in order, and keeps those that fail until a retry saves them. */
+export interface SaveService {
+  /** Resolves to whether everything so far is saved. Never rejects. */
+  save: (job: Job<void>) => Promise<boolean>;
+  flush: () => Promise<boolean>;
+  /** Writes a job that makes the unsaved changes moot. If it fails, it rejects and they stay. */
+  supersede: (job: Job<void>) => Promise<void>;
+}
+
+export interface Storage {
+  database: Database;
+  saves: SaveService;
+}
+
+export function createSaveService(
+  { clock, toasts }: Devices,
+  stores: Stores,
+  database: Database,
+): SaveService {
+  const unsaved: Job<void>[] = [];
+  const retry = createAlarm(clock, () => void flush());
+  const inOrder = createQueue();
+
+  async function writeUnsaved(): Promise<void> {
+    for (let job = unsaved[0]; job; job = unsaved[0]) {
+      await database.write(job);
+      unsaved.shift();
+    }
+  }
+
+  function report(isSaved: boolean): boolean {
+    const hadFailed = stores.app.getState().hasUnsavedChanges;
+    if (!isSaved) retry.setFor(clock.now() + RETRY_AFTER_MS);
+    if (isSaved && hadFailed) stores.app.setState({ hasUnsavedChanges: false });
+    if (!isSaved && !hadFailed) {
+      stores.app.setState({ hasUnsavedChanges: true });
+      void attempt('show a toast', () => toasts.show('error', t('common.saveFailed')));
+    }
+    return isSaved;
+  }
+
+  function flush(): Promise<boolean> {
+    return inOrder(() => attempt('save', writeUnsaved).then(report));
+  }
+
+  return {
+    save(job) {
+      unsaved.push(job);
+      return flush();
+    },
+    flush,
+    supersede: (job) =>
+      inOrder(async () => {
+        await database.write(job);
+        unsaved.length = 0;
+        report(true);
+      }),
+  };
+}
