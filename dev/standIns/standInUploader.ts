@@ -1,5 +1,4 @@
-import type { QueuedEvent } from '../../src/types/analytics';
-import type { Uploader } from '../../src/types/sharing';
+import type { QueuedEvent, Uploader } from '../../src/types/analytics';
 
 /** Accepts every event and sends none anywhere. */
 export function createStandInUploader(onEvent: (event: QueuedEvent) => void): Uploader {

@@ -9,6 +9,7 @@ import { createFakeCompanions } from '../../test/fakes/fakeCompanions';
 import { createFakeNotifications } from '../../test/fakes/fakeNotifications';
 import { createFakeProcess, type FakeProcess } from '../../test/fakes/fakeProcess';
 import { createStandInPermissions } from '../standIns/standInPermissions';
+import { createStandInUploader } from '../standIns/standInUploader';
 import { controls } from './controls';
 import { devDialogs } from './devDialogs';
 import { devSharing } from './devSharing';
@@ -71,6 +72,8 @@ export function createWorld(sql: SqlConnection) {
       dialogs: devDialogs,
       toasts,
       phoneInfo,
+      uploader: createStandInUploader(({ event }) => report('Analytics', JSON.stringify(event))),
+      StreetMap: null,
       ...devSharing,
       ...companions.devices,
     };

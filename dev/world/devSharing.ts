@@ -2,10 +2,8 @@ import { Platform } from 'react-native';
 import { files } from '../../src/devices/files';
 import { sharing } from '../../src/devices/sharing';
 import { snapshots } from '../../src/devices/snapshots';
-import type { Sharing, SharingDevices } from '../../src/types/sharing';
+import type { Sharing } from '../../src/types/sharing';
 import { createMemoryFiles } from '../standIns/memoryFiles';
-import { createStandInUploader } from '../standIns/standInUploader';
-import { report } from './reports';
 
 const memory = createMemoryFiles();
 
@@ -19,9 +17,7 @@ const download: Sharing = {
 };
 
 /** A browser downloads a shared file. A development build opens its real share sheet. */
-export const devSharing: SharingDevices = {
+export const devSharing = {
   ...(Platform.OS === 'web' ? { files: memory.device, sharing: download } : { files, sharing }),
   snapshots,
-  uploader: createStandInUploader(({ event }) => report('Analytics', JSON.stringify(event))),
-  StreetMap: null,
 };

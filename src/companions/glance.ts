@@ -1,7 +1,13 @@
 import { t } from '../i18n';
-import { isCheckingFinish } from '../race/cues';
-import { activeYard, hasEnded, metresToGo, type LiveRace } from '../race/liveRace';
-import { bellAt } from '../race/schedule';
+import { isCheckingFinish } from '../race/phase';
+import {
+  activeYard,
+  currentYardNumber,
+  hasEnded,
+  metresToGo,
+  type LiveRace,
+} from '../race/liveRace';
+import { bellAt, cutoffAt } from '../race/schedule';
 import { darkPalette, type Tone } from '../theme/palettes';
 import type { Face, Glance } from '../types/companions';
 import type { Race } from '../types/race';
@@ -21,7 +27,7 @@ export function glanceAt(live: LiveRace, unit: Unit): Glance {
   if (isCheckingFinish(live)) {
     return { current: { ...undecided, caption: t('race.checkingFinish') }, afterBell: null };
   }
-  // Seen only when the app has fallen silent, so it can claim no result.
+  // This shows only if the app sends no update at the cutoff, so the result is not known.
   const afterBell = {
     ...undecided,
     caption: t('companions.bellHasRung'),
@@ -31,7 +37,7 @@ export function glanceAt(live: LiveRace, unit: Unit): Glance {
 }
 
 function corralFace(race: Race, unit: Unit): Face {
-  const yard = race.yardsCompleted + 1;
+  const yard = currentYardNumber(race);
   return {
     ...badge('bell.fill', 'green'),
     title: t('race.nextYard', { yard }),
@@ -43,13 +49,13 @@ function corralFace(race: Race, unit: Unit): Face {
 }
 
 function runningFace(race: Race, toGoM: number, unit: Unit): Face {
-  const yard = race.yardsCompleted + 1;
+  const yard = currentYardNumber(race);
   return {
     ...badge('figure.run', 'orange'),
     title: t('race.yard', { yard }),
     shortTitle: String(yard),
     caption: t('race.timeLeft'),
-    countdownTo: bellAt(race, yard + 1),
+    countdownTo: cutoffAt(race, yard),
     distance: t('companions.toGo', { distance: distanceLeftText(toGoM, unit), unit }),
   };
 }

@@ -1,8 +1,8 @@
 import { t } from '../i18n';
 import { hasEnded, type LiveRace } from '../race/liveRace';
-import { bellAt } from '../race/schedule';
+import { bellAt, bellsRungBy } from '../race/schedule';
 import type { WristTap, WristUpdate } from '../types/companions';
-import type { EpochMs } from '../types/race';
+import type { EpochMs, Race } from '../types/race';
 import type { Settings } from '../types/settings';
 import { glanceAt } from './glance';
 
@@ -31,12 +31,10 @@ export function wristState(
   };
 }
 
-/** The tap for a finish or a miss that came between two states of a race. */
-export function verdictTapBetween(before: LiveRace, live: LiveRace, now: EpochMs): WristTap | null {
-  const cutoffAt = bellAt(before.race, before.race.yardsCompleted + 2);
-  const at = now < cutoffAt ? now : Math.max(now, cutoffAt + TAP_LENGTH_MS);
-  if (live.race.endReason === 'missedCutoff' && !hasEnded(before.race)) return tap('missed', at);
-  return live.race.yardsCompleted > before.race.yardsCompleted ? tap('finish', at) : null;
+/** The tap for a finish or a miss. Just after a bell, it waits for the bell's own tap to end. */
+export function tapForVerdict(kind: 'finish' | 'missed', race: Race, now: EpochMs): WristTap {
+  const lastBellAt = bellAt(race, bellsRungBy(race, now));
+  return tap(kind, Math.max(now, lastBellAt + TAP_LENGTH_MS));
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Step } from '../race/catchUp';
-import type { LiveRace, Progress } from '../race/liveRace';
+import type { LiveRace, RaceMemory } from '../race/liveRace';
 import type { SqlConnection } from '../types/devices';
 import { loadRace, saveRace } from './races';
 import { RACE_KEY } from './rows';
@@ -30,7 +30,7 @@ export async function loadLiveRace(sql: SqlConnection): Promise<LiveRace | null>
   const race = row && (await loadRace(sql, row.raceKey));
   if (!race) return null;
   const yard = await loadLatestYard(sql, race.id);
-  return { ...(JSON.parse(row.progress) as Progress), race, yard };
+  return { ...(JSON.parse(row.progress) as RaceMemory), race, yard };
 }
 
 /** The race stays in the history; a launch no longer opens on it. */

@@ -2,7 +2,8 @@ import Constants from 'expo-constants';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
 import type { Position } from '../types/race';
-import type { RouteProps, SharingDevices } from '../types/sharing';
+import type { Devices } from '../types/devices';
+import type { RouteProps } from '../types/map';
 import { spanOf, wrapLongitude } from '../utils/plane';
 
 const MARGIN = 1.3;
@@ -50,7 +51,7 @@ function StreetMap({ lines, start, colour }: RouteProps) {
 }
 
 /** Google's map crashes an Android build that has no key. */
-export function streetMapIfUsable(): SharingDevices['StreetMap'] {
+export function streetMapIfUsable(): Devices['StreetMap'] {
   const hasKey = Constants.expoConfig?.extra?.hasAndroidMapsKey === true;
   return Platform.OS === 'ios' || hasKey ? StreetMap : null;
 }

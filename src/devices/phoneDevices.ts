@@ -1,15 +1,18 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Platform } from 'react-native';
 import type { Devices } from '../types/devices';
 import { clock } from './clock';
-import { companionDevices } from './companions';
 import { openDatabase } from './database';
 import { dialogs } from './dialogs';
 import { files } from './files';
 import { haptics } from './haptics';
+import { health } from './health';
 import { lifecycle } from './lifecycle';
+import { liveActivities } from './liveActivities';
 import { location } from './location';
 import { notifee } from './notificationLibrary';
 import { notifications } from './notifications';
+import { ongoingNotification } from './ongoingNotification';
 import { permissions } from './permissions';
 import { phoneInfo } from './phoneInfo';
 import { sharing } from './sharing';
@@ -19,6 +22,7 @@ import { speech } from './speech';
 import { streetMapIfUsable } from './StreetMap';
 import { toasts } from './toasts';
 import { createUploader } from './uploader';
+import { watch } from './watch';
 
 /** Call once, while the entry file loads. */
 export function createPhoneDevices(): Devices {
@@ -44,6 +48,8 @@ export function createPhoneDevices(): Devices {
     snapshots,
     uploader: createUploader(process.env.EXPO_PUBLIC_ANALYTICS_URL),
     StreetMap: streetMapIfUsable(),
-    ...companionDevices,
+    lockScreen: Platform.OS === 'ios' ? liveActivities : ongoingNotification,
+    watch,
+    health,
   };
 }

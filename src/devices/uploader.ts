@@ -1,4 +1,4 @@
-import type { Uploader } from '../types/sharing';
+import type { Uploader } from '../types/analytics';
 
 const GIVE_UP_AFTER_MS = 30_000;
 

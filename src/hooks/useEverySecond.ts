@@ -10,14 +10,14 @@ export function useEverySecond(onTick: (now: EpochMs) => void): void {
   useEffect(() => {
     const alarm = createAlarm(clock, tick);
     function tick(): void {
-      if (!stores.app.getState().inForeground) return alarm.clear();
+      if (!stores.foreground.getState().inForeground) return alarm.clear();
       const now = clock.now();
       onTick(now);
       alarm.setFor((Math.floor(now / 1000) + 1) * 1000);
     }
 
     tick();
-    const unsubscribe = stores.app.subscribe(tick);
+    const unsubscribe = stores.foreground.subscribe(tick);
     return () => {
       unsubscribe();
       alarm.clear();

@@ -7,17 +7,17 @@ export function useSlice<State, Slice>(
   store: StoreApi<State>,
   select: (state: State) => Slice,
 ): Slice {
-  const { app } = useServices().stores;
+  const { foreground } = useServices().stores;
 
   const subscribe = useCallback(
     (redraw: () => void) => {
       function redrawIfSeen(): void {
-        if (app.getState().inForeground) redraw();
+        if (foreground.getState().inForeground) redraw();
       }
-      const unsubscribes = [store.subscribe(redrawIfSeen), app.subscribe(redrawIfSeen)];
+      const unsubscribes = [store.subscribe(redrawIfSeen), foreground.subscribe(redrawIfSeen)];
       return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
     },
-    [store, app],
+    [store, foreground],
   );
 
   return useSyncExternalStore(subscribe, () => select(store.getState()));

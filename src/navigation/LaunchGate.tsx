@@ -9,7 +9,7 @@ import ScreenStack from './ScreenStack';
 /** Holds the splash until the database has answered, so that a launch opens on the right screen. */
 export default function LaunchGate() {
   const { stores, launch, race, hideSplash } = useServices();
-  const state = useSlice(stores.app, (app) => app.launch);
+  const state = useSlice(stores.launch, ({ status }) => status);
 
   useEffect(() => {
     if (state !== 'loading') hideSplash();

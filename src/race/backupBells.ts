@@ -1,6 +1,6 @@
 import type { BookedCueKind } from '../types/cues';
 import type { EpochMs, Race } from '../types/race';
-import type { LiveRace } from './liveRace';
+import { currentYardNumber, type LiveRace } from './liveRace';
 import { timedCuesAfter, type TimedCue } from './schedule';
 
 export const WATCHDOG_ID = 'trackingStopped';
@@ -34,7 +34,7 @@ export function cueBackups({ race, cuedUntil }: LiveRace, now: EpochMs): Backup[
 /** "Tracking stopped", 90 to 120 s ahead. It rings only if the app fails to renew it. */
 export function watchdogBackup(race: Race, now: EpochMs): Backup {
   const ringAt = lastRenewalAt(race, now) + WATCHDOG_AHEAD_MS;
-  const yardNumber = race.yardsCompleted + 1;
+  const yardNumber = currentYardNumber(race);
   return { id: WATCHDOG_ID, kind: 'trackingStopped', yardNumber, cueAt: ringAt, ringAt };
 }
 

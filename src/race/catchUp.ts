@@ -41,7 +41,10 @@ export function catchUp(live: LiveRace, fixes: Fix[], now: EpochMs): Step {
   return step;
 }
 
-/** The catch-up of a launch. Only what the new fixes bring is news; nothing else is replayed. */
+/**
+ * The catch-up of a launch. Timed cues that passed while the app was dead have rung as
+ * notifications, so none is played. Other cues play only if fixes came with the launch.
+ */
 export function resume(live: LiveRace, fixes: Fix[], now: EpochMs): Step {
   const step = catchUp(live, fixes, now);
   const cues = fixes.length > 0 ? step.cues.filter((cue) => !isTimed(cue)) : [];

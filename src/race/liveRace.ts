@@ -1,9 +1,10 @@
 import type { EpochMs, Fix, Format, Race, Run, Yard } from '../types/race';
+import { MINUTE_MS } from '../utils/time';
 import { ODOMETER_AT_BELL, type Odometer } from './distance/odometer';
-import { bellAt, oneMinuteAfter } from './schedule';
+import { oneMinuteAfter } from './schedule';
 
 /** What a race under way remembers beyond its records. It is stored, so a resume is exact. */
-export interface Progress {
+export interface RaceMemory {
   createdAt: EpochMs;
   odometer: Odometer;
   /** The rest's latest good position. */
@@ -14,7 +15,7 @@ export interface Progress {
   lastStoppedShortCueAt: EpochMs | null;
 }
 
-export interface LiveRace extends Progress {
+export interface LiveRace extends RaceMemory {
   race: Race;
   /** The latest yard; null before the first bell. */
   yard: Yard | null;
@@ -49,16 +50,23 @@ export function createLiveRace(
 }
 
 export function startInOneMinute(live: LiveRace, now: EpochMs): LiveRace {
-  // The one-minute whistle may fall on this very instant, and is still to come.
-  return { ...live, race: { ...live.race, firstBellAt: oneMinuteAfter(now) }, cuedUntil: now - 1 };
+  const firstBellAt = oneMinuteAfter(now);
+  // The whistles up to the two-minute one are skipped. The one-minute whistle may be due right now.
+  const cuedUntil = firstBellAt - 2 * MINUTE_MS;
+  return { ...live, race: { ...live.race, firstBellAt }, cuedUntil };
 }
 
 export function hasEnded(race: Race): race is Run {
   return race.endedAt !== null;
 }
 
-export function isUnderWay(live: LiveRace | null): boolean {
+export function isRaceUnderWay(live: LiveRace | null): boolean {
   return live !== null && !hasEnded(live.race);
+}
+
+/** The yard that the runner is out on or, in the corral, the one that comes next. */
+export function currentYardNumber(race: Race): number {
+  return race.yardsCompleted + 1;
 }
 
 export function activeYard({ yard }: LiveRace): Yard | null {
@@ -67,7 +75,7 @@ export function activeYard({ yard }: LiveRace): Yard | null {
 
 /** The cutoff while the runner is out, and the next start while they rest. */
 export function nextBellAt({ race, yard }: LiveRace): EpochMs {
-  return bellAt(race, (yard?.index ?? 0) + 1);
+  return yard?.cutoffAt ?? race.firstBellAt;
 }
 
 export function metresCovered({ yard }: LiveRace): number {

@@ -1,12 +1,17 @@
-import type { PermissionStatus, SettingsPage } from '../types/permissions';
+import type { PermissionStatus, SettingsPage, TrackingStatus } from '../types/permissions';
 
-export type LocationProblem = 'denied' | 'approximate' | 'switchedOff';
+export type LocationProblem = 'denied' | 'approximate' | 'switchedOff' | 'failedToStart';
 export type BellRisk = 'notifications' | 'exactAlarms' | 'volume';
 
 /** Why distance cannot be tracked. An "Allow Once" that has lapsed reads as unasked. */
-export function locationProblem({ location }: PermissionStatus): LocationProblem | null {
-  if (location === 'granted') return null;
-  return location === 'unasked' ? 'denied' : location;
+export function locationProblem(
+  permissions: PermissionStatus | null,
+  tracking: TrackingStatus,
+): LocationProblem | null {
+  const location = permissions?.location ?? 'granted';
+  if (location === 'unasked') return 'denied';
+  if (location !== 'granted') return location;
+  return tracking === 'failedToStart' ? 'failedToStart' : null;
 }
 
 export function locationSettingsPage(location: PermissionStatus['location']): SettingsPage {

@@ -1,4 +1,5 @@
 import type { EpochMs, Race, Run, Yard } from '../types/race';
+import { currentYardNumber } from './liveRace';
 import { bellAt } from './schedule';
 
 /** From the first bell, rests included. */
@@ -35,7 +36,7 @@ export function yardRestMs(run: Run, yard: Yard): number | null {
 
 /** How a run ended, and in or after which yard. */
 export function endingOf(run: Run) {
-  const nextYard = run.yardsCompleted + 1;
+  const nextYard = currentYardNumber(run);
   if (run.endReason === 'missedCutoff')
     return { how: 'missedCutoff', yardNumber: nextYard } as const;
   if (run.endedAt >= bellAt(run, nextYard))

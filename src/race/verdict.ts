@@ -1,7 +1,7 @@
 import type { EpochMs, Yard } from '../types/race';
 import { ODOMETER_AT_BELL } from './distance/odometer';
-import { activeYard, nextBellAt, type LiveRace } from './liveRace';
-import { bellAt } from './schedule';
+import { activeYard, currentYardNumber, nextBellAt, type LiveRace } from './liveRace';
+import { bellAt, cutoffAt } from './schedule';
 
 /** How long after a cutoff a late fix can still prove a finish. */
 export const VERDICT_WAIT_MS = 60_000;
@@ -11,12 +11,12 @@ export function startYardIfDue(live: LiveRace, instant: EpochMs): LiveRace {
   const { race } = live;
   if (race.state !== 'corral' || instant < nextBellAt(live)) return live;
 
-  const index = race.yardsCompleted + 1;
+  const index = currentYardNumber(race);
   const yard: Yard = {
     raceId: race.id,
     index,
     startAt: bellAt(race, index),
-    cutoffAt: bellAt(race, index + 1),
+    cutoffAt: cutoffAt(race, index),
     finishedAt: null,
     distanceM: 0,
     turnaroundPrompted: false,

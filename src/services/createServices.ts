@@ -1,75 +1,106 @@
 import { createDatabase } from '../db/database';
 import { createStores } from '../stores/createStores';
 import type { Devices } from '../types/devices';
+import type { Fix } from '../types/race';
+import type { Settings } from '../types/settings';
 import { createAnalyticsService } from './analytics/analyticsService';
+import { createCompanionService } from './companions/companionService';
 import { createBackupBellService } from './cues/backupBellService';
-import { followRace } from './companions/companionService';
-import { createHealthService } from './runs/healthService';
 import { createCueService } from './cues/cueService';
-import { createEraseService } from './storage/eraseService';
-import { createExportService } from './runs/exportService';
-import { createFormatService } from './setup/formatService';
-import { createHistoryService } from './runs/historyService';
 import { createLaunchService } from './launchService';
-import { watchForLostLocation } from './race/lostLocationService';
-import { createPermissionService } from './setup/permissionService';
+import { createLostLocationService } from './race/lostLocationService';
 import { createRaceService } from './race/raceService';
-import { createSaveService } from './storage/saveService';
-import { createSettingsService, freshSettings } from './setup/settingsService';
 import { createTrackingService } from './race/trackingService';
+import { createRaceEvents } from './raceEvents';
+import { createExportService } from './runs/exportService';
+import { createHealthService } from './runs/healthService';
+import { createHistoryService } from './runs/historyService';
+import { createFormatService } from './setup/formatService';
+import { createPermissionService } from './setup/permissionService';
+import { createSettingsService } from './setup/settingsService';
+import { createEraseService } from './storage/eraseService';
+import { createSaveService } from './storage/saveService';
 
 export type Services = ReturnType<typeof createServices>;
 
 /** Builds and launches the whole app but its screens. A race needs nothing more. */
 export function createServices(devices: Devices) {
   const { clock, dialogs, lifecycle, location, phoneInfo, toasts } = devices;
-  const stores = createStores(freshSettings(phoneInfo), lifecycle.isInForeground());
-  const database = createDatabase(devices.openDatabase);
+  const stores = createStores(devices);
+  const isReady = () => stores.launch.getState().status === 'ready';
 
+  const database = createDatabase(devices.openDatabase);
   const saves = createSaveService(devices, stores, database);
-  const settings = createSettingsService(stores, saves);
+  const storage = { database, saves };
+
+  const settings = createSettingsService(stores, saves, onSettingsChanged);
   const formats = createFormatService(devices, stores, saves);
   const permissions = createPermissionService(devices, stores);
-  const cues = createCueService(devices, stores);
-  const tracking = createTrackingService(devices, stores);
-  const backups = createBackupBellService(devices, stores);
-  const race = createRaceService(devices, stores, { saves, cues, backups, permissions });
-  const launch = createLaunchService(devices, stores, {
-    database,
-    permissions,
-    race,
-    settings,
-    tracking,
-  });
-  watchForLostLocation(devices, stores, { permissions, cues });
-  followRace(devices, stores);
-
-  const storage = { database, saves };
-  const history = createHistoryService(devices, stores, storage);
   const analytics = createAnalyticsService(devices, stores, storage);
+  const history = createHistoryService(devices, stores, storage);
   const exporter = createExportService(devices, storage, analytics);
   const health = createHealthService(devices, stores, storage);
   const eraser = createEraseService(devices, stores, storage);
+  const companions = createCompanionService(devices, stores);
 
-  function returnToForeground(): void {
-    void permissions.refresh();
-    if (stores.app.getState().launch !== 'ready') return void launch.restore();
-    void race.catchUp();
-    tracking.matchRace();
-    backups.bookAgain();
+  const tracking = createTrackingService(devices, stores, onTrackingChanged);
+  const backupBells = createBackupBellService(devices, stores);
+  const cues = createCueService(devices, stores, backupBells);
+  const lostLocation = createLostLocationService(devices, stores, { permissions, cues });
+  const events = createRaceEvents({
+    tracking,
+    lostLocation,
+    cues,
+    backupBells,
+    companions,
+    history,
+    analytics,
+  });
+  const race = createRaceService(devices, stores, { storage, permissions, events });
+  const launch = createLaunchService(devices, stores, {
+    storage,
+    settings,
+    race,
+    permissions,
+    analytics,
+  });
+
+  async function onFixes(fixes: Fix[]): Promise<void> {
+    if (isReady()) {
+      tracking.noteFixes();
+      race.catchUp(fixes);
+    } else {
+      await launch.restoreWith(fixes);
+    }
+    await saves.whenIdle();
   }
 
-  location.listen({
-    onFixes(fixes) {
-      tracking.noteFixes();
-      return launch.deliver(fixes);
-    },
-    onError: () => void permissions.refresh(),
-  });
-  lifecycle.onForegroundChange((inForeground) => {
-    stores.app.setState({ inForeground });
-    if (inForeground) returnToForeground();
-  });
+  function onForegroundChanged(inForeground: boolean): void {
+    stores.foreground.setState({ inForeground });
+    if (inForeground && isReady()) onReturnedToForeground();
+    else if (inForeground) void launch.restore();
+    if (isReady()) companions.update();
+  }
+
+  function onReturnedToForeground(): void {
+    race.catchUp();
+    tracking.restart();
+    backupBells.bookAgain();
+    void lostLocation.check();
+  }
+
+  function onTrackingChanged(): void {
+    backupBells.update();
+    void lostLocation.check();
+  }
+
+  function onSettingsChanged(changes: Partial<Settings>): void {
+    if (changes.analytics === false) analytics.dropQueued();
+    companions.update();
+  }
+
+  location.listen({ onFixes, onError: () => void lostLocation.check() });
+  lifecycle.onForegroundChange(onForegroundChanged);
   launch.begin();
 
   return {

@@ -1,17 +1,16 @@
-import { NewerDatabaseError, type Database } from '../db/database';
+import { NewerDatabaseError } from '../db/database';
 import { loadDefaultFormat } from '../db/formats';
 import { loadLiveRace } from '../db/liveRace';
 import { loadRuns } from '../db/races';
 import { loadSettings } from '../db/settings';
 import type { Stores } from '../stores/createStores';
-import { raceUnderWay } from '../stores/raceStore';
-import type { Devices, SqlConnection } from '../types/devices';
+import type { Devices } from '../types/devices';
 import type { Fix } from '../types/race';
-import { attempt } from './attempt';
-import type { PermissionService } from './setup/permissionService';
+import type { AnalyticsService } from './analytics/analyticsService';
 import type { RaceService } from './race/raceService';
+import type { PermissionService } from './setup/permissionService';
 import type { SettingsService } from './setup/settingsService';
-import type { TrackingService } from './race/trackingService';
+import type { Storage } from './storage/saveService';
 
 /** Android holds back the fixes that started a process for a second. */
 const WAIT_FOR_FIXES_MS = 3000;
@@ -21,75 +20,67 @@ export interface LaunchService {
   begin: () => void;
   /** Fills the stores from the database and resumes any race. After a failure it tries again. */
   restore: () => Promise<void>;
-  /** Gives fixes to the race, also in a process that the system started only to deliver them. */
-  deliver: (fixes: Fix[]) => Promise<void>;
+  /** For fixes that arrive before the launch is ready, as when they started the process. */
+  restoreWith: (fixes: Fix[]) => Promise<void>;
 }
 
 interface Helpers {
-  database: Database;
-  permissions: PermissionService;
-  race: RaceService;
+  storage: Storage;
   settings: SettingsService;
-  tracking: TrackingService;
+  race: RaceService;
+  permissions: PermissionService;
+  analytics: AnalyticsService;
 }
 
 export function createLaunchService(
-  { clock, notifications }: Devices,
+  { clock }: Devices,
   stores: Stores,
-  { database, permissions, race, settings, tracking }: Helpers,
+  { storage: { database }, settings, race, permissions, analytics }: Helpers,
 ): LaunchService {
-  const earlyFixes: Fix[] = [];
-  let restoring: Promise<void> | null = null;
+  let earlyFixes: Fix[] = [];
+  let launching: Promise<void> | null = null;
 
-  async function open(stored: Awaited<ReturnType<typeof loadAll>>): Promise<void> {
-    if (stored.settings) stores.settings.setState(stored.settings);
-    else settings.change(stores.settings.getState());
+  async function launch(): Promise<void> {
+    const stored = await database.run(async (sql) => ({
+      settings: await loadSettings(sql),
+      defaultFormat: await loadDefaultFormat(sql),
+      runs: await loadRuns(sql),
+      live: await loadLiveRace(sql),
+    }));
+
+    settings.restore(stored.settings);
     stores.format.setState({ defaultFormat: stored.defaultFormat });
     stores.history.setState({ runs: stored.runs });
+    race.restore(stored.live, earlyFixes);
+    earlyFixes = [];
+    stores.launch.setState({ status: 'ready' });
 
-    const fixes = earlyFixes.splice(0);
-    const resuming = stored.live && race.resume(stored.live, fixes);
-    if (!raceUnderWay(stores)) {
-      tracking.matchRace();
-      void attempt('clear old notifications', notifications.cancelAll);
-    }
-    stores.app.setState({ launch: 'ready' });
     void permissions.refresh();
-    await resuming;
+    analytics.sendQueued();
   }
 
   /** Notifications and tracking are left alone: a race may be under way. */
   function fail(error: unknown): void {
     console.warn('Could not open the database', error);
-    restoring = null;
+    launching = null;
     const isNewer = error instanceof NewerDatabaseError;
-    stores.app.setState({ launch: isNewer ? 'newerDatabase' : 'unreadableDatabase' });
+    stores.launch.setState({ status: isNewer ? 'newerDatabase' : 'unreadableDatabase' });
   }
 
   function restore(): Promise<void> {
-    restoring ??= database.run(loadAll).then(open, fail);
-    return restoring;
+    launching ??= launch().catch(fail);
+    return launching;
   }
 
   return {
     begin() {
-      if (stores.app.getState().inForeground) void restore();
+      if (stores.foreground.getState().inForeground) void restore();
       else clock.wakeAt(clock.now() + WAIT_FOR_FIXES_MS, () => void restore());
     },
     restore,
-    deliver(fixes) {
-      if (stores.app.getState().launch === 'ready') return race.catchUp(fixes);
+    restoreWith(fixes) {
       earlyFixes.push(...fixes);
       return restore();
     },
-  };
-}
-
-async function loadAll(sql: SqlConnection) {
-  return {
-    settings: await loadSettings(sql),
-    defaultFormat: await loadDefaultFormat(sql),
-    live: await loadLiveRace(sql),
-    runs: await loadRuns(sql),
   };
 }

@@ -13,3 +13,8 @@ export interface QueuedEvent {
   at: EpochMs;
   event: UsageEvent;
 }
+
+export interface Uploader {
+  /** Rejects unless the events were accepted. */
+  upload: (events: QueuedEvent[]) => Promise<void>;
+}

@@ -1,9 +1,12 @@
+import type { ComponentType } from 'react';
+import type { Uploader } from './analytics';
 import type { CompanionDevices } from './companions';
 import type { BookedCueKind, PlayedCueKind } from './cues';
+import type { RouteProps } from './map';
 import type { PermissionStatus, SettingsPage } from './permissions';
 import type { EpochMs, Fix } from './race';
 import type { Unit } from './settings';
-import type { SharingDevices } from './sharing';
+import type { Files, Sharing, Snapshots } from './sharing';
 
 export type Cancel = () => void;
 
@@ -123,7 +126,7 @@ export interface PhoneInfo {
 }
 
 /** Everything that the phone does for the app. An entry hands these to `createServices`. */
-export interface Devices extends SharingDevices, CompanionDevices {
+export interface Devices extends CompanionDevices {
   clock: Clock;
   openDatabase: () => Promise<SqlConnection>;
   location: LocationSource;
@@ -136,4 +139,11 @@ export interface Devices extends SharingDevices, CompanionDevices {
   toasts: Toasts;
   dialogs: Dialogs;
   phoneInfo: PhoneInfo;
+  files: Files;
+  sharing: Sharing;
+  snapshots: Snapshots;
+  /** Null in a build with no analytics address. */
+  uploader: Uploader | null;
+  /** Null where there is no map to draw on. */
+  StreetMap: ComponentType<RouteProps> | null;
 }

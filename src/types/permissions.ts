@@ -13,3 +13,6 @@ export interface PermissionStatus {
 }
 
 export type SettingsPage = 'app' | 'locationServices' | 'notifications' | 'exactAlarms' | 'battery';
+
+/** How this process came by its fixes. Only in the foreground can it start GPS itself. */
+export type TrackingStatus = 'off' | 'failedToStart' | 'startedInForeground' | 'resumedBySystem';

@@ -1,7 +1,5 @@
-import type { ComponentType, RefObject } from 'react';
+import type { RefObject } from 'react';
 import type { View } from 'react-native';
-import type { QueuedEvent } from './analytics';
-import type { Position } from './race';
 
 export interface OpenFile {
   uri: string;
@@ -27,26 +25,4 @@ export type ViewRef = RefObject<View | null>;
 
 export interface Snapshots {
   capturePng: (view: ViewRef) => Promise<Uint8Array>;
-}
-
-export interface Uploader {
-  /** Rejects unless the events were accepted. */
-  upload: (events: QueuedEvent[]) => Promise<void>;
-}
-
-export interface RouteProps {
-  lines: Position[][];
-  start: Position;
-  colour: string;
-}
-
-/** The devices that show a run or take it off the phone. */
-export interface SharingDevices {
-  files: Files;
-  sharing: Sharing;
-  snapshots: Snapshots;
-  /** Null in a build with no analytics address. */
-  uploader: Uploader | null;
-  /** Null where there is no map to draw on. */
-  StreetMap: ComponentType<RouteProps> | null;
 }

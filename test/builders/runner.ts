@@ -2,7 +2,13 @@ import { CHAIR, fixAt, travel } from '../../dev/standIns/course';
 
 /** A runner on a straight road north, whose phone takes a fix every second. */
 export function createRunner(phone, clock) {
+  const gps = { accuracyM: 4 };
   let roadM = 0;
+
+  const fixOnRoad = (t, metres, speedMps) => ({
+    ...fixAt(t, travel(CHAIR, 0, metres), speedMps),
+    ...gps,
+  });
 
   /** The fixes of an even run from now until an instant, both included. */
   function fixesUntil(endAt, metres, everyMs = 1000) {
@@ -11,7 +17,7 @@ export function createRunner(phone, clock) {
     const instants = [];
     for (let t = startAt; t < endAt; t += everyMs) instants.push(t);
     const fixes = [...instants, endAt].map((t) =>
-      fixAt(t, travel(CHAIR, 0, roadM + (speedMps * (t - startAt)) / 1000), speedMps),
+      fixOnRoad(t, roadM + (speedMps * (t - startAt)) / 1000, speedMps),
     );
     roadM += metres;
     return fixes;
@@ -24,5 +30,5 @@ export function createRunner(phone, clock) {
     }
   }
 
-  return { fixesUntil, runUntil, fixHere: (t) => fixAt(t, travel(CHAIR, 0, roadM), 0) };
+  return { gps, fixesUntil, runUntil, fixHere: (t) => fixOnRoad(t, roadM, 0) };
 }

@@ -137,6 +137,10 @@ export function createFakePhone(options: PhoneOptions) {
       if (!state.isTracking) return;
       for (const listener of process?.locationListeners ?? []) await listener.onFixes(fixes);
     },
+    async failLocation(): Promise<void> {
+      for (const listener of process?.locationListeners ?? []) listener.onError();
+      await settle();
+    },
     changeZone(offsetMs: number) {
       utcOffsetMs = () => offsetMs;
       notifications.followZoneChange();

@@ -1,5 +1,5 @@
 import { t } from '../../i18n';
-import type { LaunchFailure } from '../../stores/createStores';
+import type { LaunchFailure } from '../../stores/launchStore';
 import EmptyNote from './EmptyNote';
 import Page from './Page';
 import PillButton, { type Action } from './PillButton';

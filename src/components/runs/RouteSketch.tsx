@@ -1,6 +1,6 @@
 import Svg, { Circle, Polyline } from 'react-native-svg';
 import { usePalette } from '../../hooks/usePalette';
-import type { RouteProps } from '../../types/sharing';
+import type { RouteProps } from '../../types/map';
 import { planeAt, spanOf } from '../../utils/plane';
 
 const MARGIN = 1.25;

@@ -1,10 +1,13 @@
 import { Platform } from 'react-native';
 import { apple } from './fakeAppleModules';
 import { native } from './fakeNotifeeModule';
-import { companionDevices } from '../companions';
+import { health } from '../health';
+import { liveActivities } from '../liveActivities';
+import { ongoingNotification } from '../ongoingNotification';
+import { watch } from '../watch';
 import { AndroidImportance, AndroidVisibility } from '../notificationLibrary';
 
-const { lockScreen, watch, health } = companionDevices;
+const lockScreen = Platform.OS === 'ios' ? liveActivities : ongoingNotification;
 
 const BELL_AT = Date.parse('2027-01-09T09:00:00Z');
 const FACE = {

@@ -1,5 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { openCorral, tap } from '../../../test/builders/testApp';
+import { aFormat } from '../../../test/builders/records';
+import { openCorral, showApp, tap } from '../../../test/builders/testApp';
+import { launchPhone, muteWarnings } from '../../../test/builders/testRace';
+
+muteWarnings();
 
 test('the countdown ticks each second', async () => {
   const app = await openCorral();
@@ -64,4 +68,14 @@ test('the bell moves the screen to Running', async () => {
   await app.waitUntil('0:00');
 
   expect(screen.getByLabelText('Time left: 5:00')).toBeOnTheScreen();
+});
+
+test('GPS that fails to start is named on the screen', async () => {
+  const race = await launchPhone();
+  jest.spyOn(race.devices.location, 'start').mockRejectedValue(new Error('refused'));
+  await race.start(aFormat());
+
+  await showApp(race);
+
+  expect(screen.getByText(/GPS couldn't start/)).toBeOnTheScreen();
 });

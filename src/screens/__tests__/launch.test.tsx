@@ -61,7 +61,7 @@ test('a banner shows from a failed write until it is saved', async () => {
   expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
 
   fullDisk.mockRestore();
-  await app.standUntil('-3:49');
+  await app.standUntil('-3:45');
 
   expect(screen.queryByText('Not saved yet')).toBeNull();
 });

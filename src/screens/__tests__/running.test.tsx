@@ -81,3 +81,12 @@ test('location lost mid-yard is shown while the clock goes on', async () => {
   expect(screen.getByText("Distance can't be tracked")).toBeOnTheScreen();
   expect(screen.getByLabelText('Time left: 4:00')).toBeOnTheScreen();
 });
+
+test('fixes of 35 m accuracy are weak GPS', async () => {
+  await app.run({ metres: 300, finishingAt: '1:00' });
+
+  app.runner.gps.accuracyM = 35;
+  await app.run({ metres: 100, finishingAt: '1:31' });
+
+  expect(screen.getByText('GPS weak')).toBeOnTheScreen();
+});

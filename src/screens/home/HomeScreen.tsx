@@ -16,7 +16,7 @@ import { useSlice } from '../../hooks/useSlice';
 import { useUnit } from '../../hooks/useUnit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { hasEnded, isUnderWay } from '../../race/liveRace';
+import { hasEnded, isRaceUnderWay } from '../../race/liveRace';
 import { space } from '../../theme/measures';
 import { runSummary } from '../../utils/runText';
 import UnsavedNotice from '../notices/UnsavedNotice';
@@ -27,7 +27,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const unit = useUnit();
   const lastRun = useSlice(stores.history, ({ runs }) => runs[0]);
   const best = usePersonalBest();
-  const isRacing = useSlice(stores.race, ({ live }) => isUnderWay(live));
+  const isRacing = useSlice(stores.race, ({ live }) => isRaceUnderWay(live));
   const isRaceOver = useSlice(stores.race, ({ live }) => live !== null && hasEnded(live.race));
 
   // Home is always mounted, so this shows Race over wherever the runner was when the race ended.

@@ -4,7 +4,7 @@ import { useSlice } from '../../hooks/useSlice';
 import { t } from '../../i18n';
 
 export default function UnsavedNotice() {
-  const isUnsaved = useSlice(useServices().stores.app, (app) => app.hasUnsavedChanges);
+  const isUnsaved = useSlice(useServices().stores.saves, (saves) => saves.hasUnsavedChanges);
   if (!isUnsaved) return null;
   return (
     <Banner

@@ -8,7 +8,7 @@ import SideBySide from '../../components/common/SideBySide';
 import { useLive } from '../../hooks/useLive';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { nextBellAt } from '../../race/liveRace';
+import { currentYardNumber, nextBellAt } from '../../race/liveRace';
 import { timeOfDay } from '../../utils/timeText';
 import BellNotices from '../notices/BellNotices';
 import { Countdown, Elapsed } from './CorralClocks';
@@ -17,14 +17,11 @@ import RacePage from './RacePage';
 export default function CorralScreen() {
   const { race, cues, phoneInfo } = useServices();
   const yardsDone = useLive((live) => live.race.yardsCompleted);
+  const yard = useLive((live) => currentYardNumber(live.race));
   const bellAt = useLive(nextBellAt);
 
   return (
-    <RacePage
-      phaseChip={
-        <Chip icon="cafe" tone="green" text={t('race.nextYard', { yard: yardsDone + 1 })} />
-      }
-    >
+    <RacePage phaseChip={<Chip icon="cafe" tone="green" text={t('race.nextYard', { yard })} />}>
       <BellNotices />
       <View style={styles.countdown}>
         <Countdown />

@@ -5,8 +5,8 @@ import { useServices } from '../../hooks/useServices';
 import { useSlice } from '../../hooks/useSlice';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { isCheckingFinish } from '../../race/cues';
-import { hasEnded, type LiveRace } from '../../race/liveRace';
+import { isCheckingFinish } from '../../race/phase';
+import { currentYardNumber, hasEnded, type LiveRace } from '../../race/liveRace';
 import CorralScreen from './CorralScreen';
 import LiveProvider from './LiveProvider';
 import RaceOverScreen from './RaceOverScreen';
@@ -46,5 +46,5 @@ function phaseAnnouncement(live: LiveRace): string {
   const { state, yardsCompleted } = live.race;
   if (state === 'finished' || state === 'quit') return t('cues.missed', { count: yardsCompleted });
   if (isCheckingFinish(live)) return t('race.checkingFinish');
-  return t(`race.announce.${state}`, { yard: yardsCompleted + 1 });
+  return t(`race.announce.${state}`, { yard: currentYardNumber(live.race) });
 }

@@ -3,13 +3,14 @@ import Chip from '../../components/common/Chip';
 import FigureGrid from '../../components/common/FigureGrid';
 import { useLive } from '../../hooks/useLive';
 import { t } from '../../i18n';
+import { currentYardNumber } from '../../race/liveRace';
 import { space } from '../../theme/measures';
 import RacePage from './RacePage';
 import YardAlert from './YardAlert';
 import { Covered, DistanceToGo, ExpectedRest, Pace, TimeLeft, YardProgress } from './YardFigures';
 
 export default function RunningScreen() {
-  const yard = useLive(({ race }) => race.yardsCompleted + 1);
+  const yard = useLive(({ race }) => currentYardNumber(race));
   return (
     <RacePage phaseChip={<Chip icon="walk" tone="orange" text={t('race.yard', { yard })} />}>
       <View style={styles.alertSlot}>

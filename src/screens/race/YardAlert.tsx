@@ -2,9 +2,10 @@ import Banner from '../../components/common/Banner';
 import { useLive } from '../../hooks/useLive';
 import { useUnit } from '../../hooks/useUnit';
 import { t } from '../../i18n';
-import { isAtTurnaround, isCheckingFinish, isStoppedShort } from '../../race/cues';
+import { isStoppedShort } from '../../race/cues';
 import { metresToGo } from '../../race/liveRace';
 import { expectedRestMs } from '../../race/outlook';
+import { isAtTurnaround, isCheckingFinish } from '../../race/phase';
 import { toGoWords } from '../../utils/toGoWords';
 
 /** The one thing that the runner most needs to know, if there is any. */

@@ -13,13 +13,13 @@ import { useServices } from '../../hooks/useServices';
 import { useSlice } from '../../hooks/useSlice';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { isUnderWay } from '../../race/liveRace';
+import { isRaceUnderWay } from '../../race/liveRace';
 import UnsavedNotice from '../notices/UnsavedNotice';
 
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { stores, settings, eraser, dialogs, phoneInfo } = useServices();
   const current = useSlice(stores.settings, (state) => state);
-  const isRacing = useSlice(stores.race, ({ live }) => isUnderWay(live));
+  const isRacing = useSlice(stores.race, ({ live }) => isRaceUnderWay(live));
 
   async function confirmDeleteAll(): Promise<void> {
     const question = t('settings.confirmDelete', { returnObjects: true });

@@ -51,7 +51,7 @@ test('a disk that never answers delays no bell', async () => {
 });
 
 describe('a full disk', () => {
-  const hasUnsavedChanges = (race) => race.services.stores.app.getState().hasUnsavedChanges;
+  const hasUnsavedChanges = (race) => race.services.stores.saves.getState().hasUnsavedChanges;
 
   async function runAYardAndAHalf(race) {
     await race.start(aFormat({ yardDistanceM: 3000, intervalSec: 1200 }));
@@ -76,13 +76,15 @@ describe('a full disk', () => {
     expect(race.phone.log.toasts).toHaveLength(1);
   });
 
-  test('is flagged until the changes are saved', async () => {
-    const whileFull = hasUnsavedChanges(race);
+  test('is flagged', () => {
+    expect(hasUnsavedChanges(race)).toBe(true);
+  });
 
+  test('is no longer flagged once the changes are saved', async () => {
     fullDisk.mockRestore();
     await race.waitUntil('29:05');
 
-    expect([whileFull, hasUnsavedChanges(race)]).toEqual([true, false]);
+    expect(hasUnsavedChanges(race)).toBe(false);
   });
 
   test.each(['yards', 'track_points'])('loses no %s once it clears', async (table) => {
@@ -93,6 +95,17 @@ describe('a full disk', () => {
     await race.waitUntil('29:05');
 
     expect(await race.rows(table)).toEqual(await untroubled.rows(table));
+  });
+
+  test('keeps the unsaved changes of two races apart', async () => {
+    await race.quit();
+    await race.start(aFormat(), race.at('30:00'));
+    await race.run({ metres: 100, from: '30:00', finishingAt: '31:00' });
+
+    fullDisk.mockRestore();
+    await race.waitUntil('31:05');
+
+    expect(await race.rows('races')).toMatchObject([{ state: 'quit' }, { state: 'running' }]);
   });
 
   test('is retried after the race has ended too', async () => {

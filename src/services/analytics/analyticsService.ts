@@ -4,16 +4,21 @@ import {
   loadQueuedEvents,
   queueEvent,
 } from '../../db/analytics';
-import { isUnderWay } from '../../race/liveRace';
 import type { Stores } from '../../stores/createStores';
 import type { UsageEvent } from '../../types/analytics';
 import type { Devices } from '../../types/devices';
+import type { Race, Run } from '../../types/race';
 import { attempt } from '../attempt';
 import type { Storage } from '../storage/saveService';
 
 export interface AnalyticsService {
   /** Does nothing unless the runner has turned analytics on. */
   track: (event: UsageEvent) => void;
+  trackStart: (race: Race) => void;
+  /** A discarded race leaves no run, and counts as quit with no yards. */
+  trackEnd: (run: Run | null) => void;
+  sendQueued: () => void;
+  dropQueued: () => void;
 }
 
 export function createAnalyticsService(
@@ -43,21 +48,16 @@ export function createAnalyticsService(
     void saves.save((sql) => queueEvent(sql, queued)).then(uploadQueue);
   }
 
-  stores.race.subscribe(({ live }, before) => {
-    const isResume = stores.app.getState().launch !== 'ready';
-    if (!live || isResume || isUnderWay(live) === isUnderWay(before.live)) return;
-    const { formatSnapshot, yardsCompleted, endReason } = live.race;
-    const { yardDistanceM, intervalSec, courseType } = formatSnapshot;
-    if (isUnderWay(live)) track({ name: 'raceStarted', yardDistanceM, intervalSec, courseType });
-    else track({ name: 'raceEnded', yardsCompleted, endReason });
-  });
-
-  stores.settings.subscribe(({ analytics }, before) => {
-    if (analytics === before.analytics) return;
-    // A launch also turns the setting on, as it restores it: that sends what was left queued.
-    if (analytics) void uploadQueue();
-    else void saves.save(deleteAllEvents);
-  });
-
-  return { track };
+  return {
+    track,
+    trackStart({ formatSnapshot: { yardDistanceM, intervalSec, courseType } }) {
+      track({ name: 'raceStarted', yardDistanceM, intervalSec, courseType });
+    },
+    trackEnd(run) {
+      const yardsCompleted = run?.yardsCompleted ?? 0;
+      track({ name: 'raceEnded', yardsCompleted, endReason: run?.endReason ?? 'quit' });
+    },
+    sendQueued: () => void uploadQueue(),
+    dropQueued: () => void saves.save(deleteAllEvents),
+  };
 }

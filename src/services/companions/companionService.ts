@@ -1,28 +1,59 @@
+import { tapForVerdict, wristState } from '../../companions/wrist';
+import type { Step } from '../../race/catchUp';
 import type { Stores } from '../../stores/createStores';
+import type { WristTap } from '../../types/companions';
 import type { Devices } from '../../types/devices';
-import { keepFresh } from './keepFresh';
+import { createDisplay } from './display';
 import { createActivityRefresh } from './liveActivity';
 import { createNotificationRefresh } from './ongoingNotification';
-import { createWatchRefresh } from './watch';
 
 const LOCK_SCREEN_EVERY_MS = 30_000;
 const WATCH_EVERY_MS = 10_000;
 
-/** Makes the lock screen and the watch follow the race. The race never waits for either. */
-export function followRace(devices: Devices, stores: Stores): void {
-  const { clock, lockScreen } = devices;
+/** The lock screen and the watch. The race never waits for either. */
+export interface CompanionService {
+  update: () => void;
+  /** If the step holds a finish or a miss, the next update taps the wrist for it. */
+  tapForVerdict: (step: Step) => void;
+}
 
-  keepFresh(clock, stores, {
-    name: 'the lock screen',
-    everyMs: LOCK_SCREEN_EVERY_MS,
-    refresh:
-      lockScreen.kind === 'liveActivity'
-        ? createActivityRefresh(lockScreen, devices, stores)
-        : createNotificationRefresh(lockScreen, devices, stores),
-  });
-  keepFresh(clock, stores, {
-    name: 'the watch',
-    everyMs: WATCH_EVERY_MS,
-    refresh: createWatchRefresh(devices, stores),
-  });
+export function createCompanionService(devices: Devices, stores: Stores): CompanionService {
+  const { clock, lockScreen, watch } = devices;
+  const launchedAt = clock.now();
+  let sequence = 0;
+  let verdict: { raceId: string; tap: WristTap } | null = null;
+
+  function refreshWatch(): Promise<void> {
+    const { live } = stores.race.getState();
+    const verdictTap = verdict && verdict.raceId === live?.race.id ? verdict.tap : null;
+    const state = wristState(live, verdictTap, stores.settings.getState(), clock.now());
+    sequence += 1;
+    return watch.send({ launchedAt, sequence, ...state });
+  }
+
+  const displays = [
+    createDisplay(clock, stores, {
+      name: 'the lock screen',
+      everyMs: LOCK_SCREEN_EVERY_MS,
+      refresh:
+        lockScreen.kind === 'liveActivity'
+          ? createActivityRefresh(lockScreen, devices, stores)
+          : createNotificationRefresh(lockScreen, devices, stores),
+    }),
+    createDisplay(clock, stores, {
+      name: 'the watch',
+      everyMs: WATCH_EVERY_MS,
+      refresh: refreshWatch,
+    }),
+  ];
+
+  return {
+    update: () => displays.forEach((display) => display.update()),
+    tapForVerdict({ live: { race }, cues }) {
+      for (const { kind } of cues) {
+        if (kind !== 'finish' && kind !== 'missed') continue;
+        verdict = { raceId: race.id, tap: tapForVerdict(kind, race, clock.now()) };
+      }
+    },
+  };
 }

@@ -1,13 +1,14 @@
 import { glanceAt } from '../../companions/glance';
 import { t } from '../../i18n';
-import { bellAt } from '../../race/schedule';
+import { currentYardNumber } from '../../race/liveRace';
+import { cutoffAt } from '../../race/schedule';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
 import type { LiveActivities, ShownActivity } from '../../types/companions';
 import type { Devices } from '../../types/devices';
 import type { Race } from '../../types/race';
 import { HOUR_MS, MINUTE_MS } from '../../utils/time';
-import type { Refresh } from './keepFresh';
+import type { Refresh } from './display';
 
 /** iOS ends an activity at this age, and starts one only for an app in the foreground. */
 const LIFETIME_MS = 8 * HOUR_MS;
@@ -50,7 +51,7 @@ export function createActivityRefresh(
     if (activity) await activities.update(activity.id, glance);
     if (activity && clock.now() - activity.startedAt <= RENEW_AFTER_MS) return;
 
-    if (stores.app.getState().inForeground) {
+    if (stores.foreground.getState().inForeground) {
       // The new one comes first: if iOS refuses it, the old one goes on.
       await activities.start({ raceId: live.race.id, startedAt: clock.now() }, glance);
       if (activity) await activities.end(activity.id);
@@ -62,6 +63,6 @@ export function createActivityRefresh(
 
 /** The next rest may not begin until just before its cutoff, so it cannot be counted on. */
 function isLastRestOf({ startedAt }: ShownActivity, race: Race): boolean {
-  const nextCutoffAt = bellAt(race, race.yardsCompleted + 2);
+  const nextCutoffAt = cutoffAt(race, currentYardNumber(race));
   return race.state === 'corral' && startedAt + LIFETIME_MS <= nextCutoffAt;
 }

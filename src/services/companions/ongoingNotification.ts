@@ -4,7 +4,7 @@ import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
 import type { OngoingNotification } from '../../types/companions';
 import type { Devices } from '../../types/devices';
-import type { Refresh } from './keepFresh';
+import type { Refresh } from './display';
 
 const TIME_TO_REPLACE_MS = 2000;
 

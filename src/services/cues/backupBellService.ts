@@ -6,7 +6,7 @@ import {
   watchdogBackup,
   type Backup,
 } from '../../race/backupBells';
-import { isUnderWay, type LiveRace } from '../../race/liveRace';
+import type { LiveRace } from '../../race/liveRace';
 import type { TimedCue } from '../../race/schedule';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
@@ -15,7 +15,7 @@ import type { EpochMs } from '../../types/race';
 import { createAlarm } from '../alarm';
 import { attempt } from '../attempt';
 import { createBookingLedger } from './bookingLedger';
-import { isTracking } from '../race/trackingService';
+import { isTracking } from '../../stores/trackingStore';
 
 const TAKE_OVER_BEFORE_MS = 900;
 const WAIT_FOR_PLAYBACK_MS = 2000;
@@ -25,6 +25,9 @@ const WAIT_FOR_PLAYBACK_MS = 2000;
  * Just before a cue, a live app takes it over by moving its notification 2 s later.
  */
 export interface BackupBellService {
+  update: () => void;
+  /** Also cancels what an earlier process booked. */
+  clear: () => void;
   /** Cancels the notification of a cue that the app has played. */
   confirmPlayed: (cue: TimedCue) => void;
   /** Books everything anew: a permission that was missing may have been granted. */
@@ -39,14 +42,14 @@ export function createBackupBellService(devices: Devices, stores: Stores): Backu
   function backupsAhead(live: LiveRace, now: EpochMs): Backup[] {
     // On Android a ringing notification starts a process that tracks nothing. It must neither
     // put "Tracking stopped" off nor book it a second time.
-    if (!isTracking(stores)) return cueBackups(live, now);
+    if (!isTracking(stores.tracking.getState())) return cueBackups(live, now);
     return [...cueBackups(live, now), watchdogBackup(live.race, now)];
   }
 
   function takeOverAt({ cueAt }: Backup, now: EpochMs): EpochMs {
     const mayBeMuted =
       devices.sounds.needsForegroundStart &&
-      stores.app.getState().tracking !== 'startedInForeground';
+      stores.tracking.getState().status !== 'startedInForeground';
     if (mayBeMuted) return Infinity;
     return (ledger.bookableAt(cueAt, now) ?? cueAt) - TAKE_OVER_BEFORE_MS;
   }
@@ -72,15 +75,16 @@ export function createBackupBellService(devices: Devices, stores: Stores): Backu
     else alarm.setFor(Math.min(nextRenewalAt(live.race, now), ...takeOvers));
   }
 
-  stores.race.subscribe(update);
-  stores.app.subscribe(update);
-  stores.race.subscribe(({ live }, before) => {
-    if (isUnderWay(live) || !isUnderWay(before.live)) return;
-    // By its id, since the process that booked it may have been an earlier one.
-    void attempt(`cancel ${WATCHDOG_ID}`, () => devices.notifications.cancel(WATCHDOG_ID));
-  });
-
   return {
+    update,
+    clear() {
+      update();
+      const { cancel, cancelAll } = devices.notifications;
+      void attempt(
+        'clear notifications',
+        backups.length > 0 ? () => cancel(WATCHDOG_ID) : cancelAll,
+      );
+    },
     confirmPlayed(cue) {
       backups = backups.filter(({ id }) => id !== backupId(cue));
       update();

@@ -1,12 +1,12 @@
 import { t } from '../../i18n';
-import type { Cue } from '../../race/cues';
-import { isUnderWay } from '../../race/liveRace';
+import { isTimed, type Cue } from '../../race/cues';
 import type { Stores } from '../../stores/createStores';
 import type { PlayedCueKind } from '../../types/cues';
 import type { Cancel, Devices } from '../../types/devices';
 import type { EpochMs } from '../../types/race';
 import { CUE_SOUNDS } from '../../utils/cueSounds';
 import { attempt } from '../attempt';
+import type { BackupBellService } from './backupBellService';
 import { cueWords } from './cueWords';
 import { createVoice } from './voice';
 
@@ -15,8 +15,9 @@ const PIP_LENGTH_MS = 200;
 const COUNT = ['three', 'two', 'one'] as const;
 
 export interface CueService {
-  /** Sound, haptic, then speech. Resolves to whether the sound is known to have played. */
-  play: (cue: Cue) => Promise<boolean>;
+  prepare: () => void;
+  /** Sound, haptic, then speech. */
+  play: (cues: Cue[]) => void;
   testBell: () => Promise<void>;
   /** For trouble that has no cue of its own. Speech alone could be off, or have died. */
   warn: (words: string) => void;
@@ -24,7 +25,11 @@ export interface CueService {
   hush: () => void;
 }
 
-export function createCueService(devices: Devices, stores: Stores): CueService {
+export function createCueService(
+  devices: Devices,
+  stores: Stores,
+  backupBells: BackupBellService,
+): CueService {
   const { clock, sounds, haptics, toasts } = devices;
   const voice = createVoice(devices, stores);
   const sounding = new Map<PlayedCueKind, { endsAt: EpochMs; cancelStop: Cancel }>();
@@ -66,17 +71,16 @@ export function createCueService(devices: Devices, stores: Stores): CueService {
     return live && cueWords(cue, live, stores.settings.getState().unit, clock.now());
   }
 
-  stores.race.subscribe(({ live }, before) => {
-    if (isUnderWay(live) && !isUnderWay(before.live)) void attempt('load sounds', sounds.prepare);
-  });
+  async function play(cue: Cue): Promise<void> {
+    const playing = sound(cue.kind);
+    if (cue.kind === 'countdown') countBetweenPips(clock.now());
+    else voice.sayAt(quietAt(), () => wordsNow(cue));
+    if ((await playing) && isTimed(cue)) backupBells.confirmPlayed(cue);
+  }
 
   return {
-    play(cue) {
-      const played = sound(cue.kind);
-      if (cue.kind === 'countdown') countBetweenPips(clock.now());
-      else voice.sayAt(quietAt(), () => wordsNow(cue));
-      return played;
-    },
+    prepare: () => void attempt('load sounds', sounds.prepare),
+    play: (cues) => cues.forEach((cue) => void play(cue)),
     async testBell() {
       if (!(await sound('bell'))) toasts.show('error', t('race.testBellFailed'));
     },

@@ -1,6 +1,7 @@
 import { t } from '../../i18n';
-import { isCheckingFinish, type Cue } from '../../race/cues';
+import type { Cue } from '../../race/cues';
 import { activeYard, metresToGo, nextBellAt, type LiveRace } from '../../race/liveRace';
+import { isCheckingFinish } from '../../race/phase';
 import type { EpochMs } from '../../types/race';
 import type { Unit } from '../../types/settings';
 import { MINUTE_MS } from '../../utils/time';

@@ -1,7 +1,6 @@
 import { closeLiveRace } from '../../db/liveRace';
 import { deleteRace } from '../../db/races';
 import { catchUp, nextCatchUpAt, resume, stepTo, type Step } from '../../race/catchUp';
-import { isTimed, type Cue } from '../../race/cues';
 import { createLiveRace, hasEnded, startInOneMinute, type LiveRace } from '../../race/liveRace';
 import { firstBellAfter } from '../../race/schedule';
 import { quitRace } from '../../race/verdict';
@@ -10,11 +9,10 @@ import { raceUnderWay } from '../../stores/raceStore';
 import type { Devices } from '../../types/devices';
 import type { EpochMs, Fix, Format } from '../../types/race';
 import { createAlarm } from '../alarm';
-import type { BackupBellService } from '../cues/backupBellService';
-import type { CueService } from '../cues/cueService';
+import type { RaceEvents } from '../raceEvents';
 import type { PermissionService } from '../setup/permissionService';
-import { createRaceRecorder } from './raceRecorder';
-import type { SaveService } from '../storage/saveService';
+import type { Storage } from '../storage/saveService';
+import { createRaceRecorder, type RaceRecorder } from './raceRecorder';
 
 export interface RaceService {
   /**
@@ -22,10 +20,10 @@ export interface RaceService {
    * bell is the next interval boundary of the local clock, unless one is given.
    */
   start: (format: Format, firstBellAt?: EpochMs) => Promise<boolean>;
-  /** Takes up a stored race at launch, with any fixes that woke the app. */
-  resume: (stored: LiveRace, fixes: Fix[]) => Promise<void>;
-  /** Brings the race up to now. Resolves once the changes are written, or the write has failed. */
-  catchUp: (fixes?: Fix[]) => Promise<void>;
+  /** Takes up whatever a launch found stored, with any fixes that woke the app. */
+  restore: (stored: LiveRace | null, fixes: Fix[]) => void;
+  /** Brings the race up to now. Safe to repeat, and with no race. */
+  catchUp: (fixes?: Fix[]) => void;
   /** Only before the first bell. */
   startInOneMinute: () => void;
   /** Before the first bell, this discards the race. */
@@ -35,49 +33,47 @@ export interface RaceService {
 }
 
 interface Helpers {
-  saves: SaveService;
-  cues: CueService;
-  backups: BackupBellService;
+  storage: Storage;
   permissions: PermissionService;
+  events: RaceEvents;
 }
 
 export function createRaceService(
   { clock, phoneInfo }: Devices,
   stores: Stores,
-  { saves, cues, backups, permissions }: Helpers,
+  { storage, permissions, events }: Helpers,
 ): RaceService {
-  const record = createRaceRecorder(saves);
-  const alarm = createAlarm(clock, () => void catchUpNow());
+  const alarm = createAlarm(clock, catchUpNow);
+  let recorder: RaceRecorder | undefined;
 
-  async function play(cue: Cue): Promise<void> {
-    const hasPlayed = await cues.play(cue);
-    if (hasPlayed && isTimed(cue)) backups.confirmPlayed(cue);
-  }
-
-  async function take(step: Step): Promise<void> {
-    for (const cue of step.cues) void play(cue);
+  /** Makes a step the race's state, in memory and on disk, and sets the next wake-up. */
+  function keep(step: Step): void {
     if (hasEnded(step.live.race)) alarm.clear();
     else alarm.setFor(nextCatchUpAt(step.live, clock.now()));
-    const saving = record(step);
+    recorder?.record(step);
     stores.race.setState({ live: step.live });
-    await saving;
   }
 
-  async function catchUpNow(fixes: Fix[] = []): Promise<void> {
+  function announce(step: Step): void {
+    events.advanced(step);
+    if (hasEnded(step.live.race)) events.ended(step.live.race);
+  }
+
+  function advance(step: Step): void {
+    keep(step);
+    announce(step);
+  }
+
+  function catchUpNow(fixes: Fix[] = []): void {
     const live = raceUnderWay(stores);
-    if (live) await take(catchUp(live, fixes, clock.now()));
-  }
-
-  /** A tap may come between a bell and its wake-up. */
-  function caughtUpRace(): LiveRace | null {
-    void catchUpNow();
-    return raceUnderWay(stores);
+    if (live) advance(catchUp(live, fixes, clock.now()));
   }
 
   function discard({ race }: LiveRace): void {
     alarm.clear();
-    void saves.save((sql) => deleteRace(sql, race.id));
+    void storage.saves.save((sql) => deleteRace(sql, race.id));
     stores.race.setState({ live: null });
+    events.ended(null);
   }
 
   return {
@@ -88,29 +84,45 @@ export function createRaceService(
 
       const now = clock.now();
       const bellAt = firstBellAt ?? firstBellAfter(now, format.intervalSec, clock.utcOffsetMs);
-      void take(stepTo(createLiveRace(phoneInfo.newId(), format, bellAt, now)));
+      const live = createLiveRace(phoneInfo.newId(), format, bellAt, now);
+      recorder = createRaceRecorder(storage, live);
+      keep(stepTo(live));
+      events.started(live.race);
       return true;
     },
-    resume: (stored, fixes) => take(resume(stored, fixes, clock.now())),
+    restore(stored, fixes) {
+      if (!stored || hasEnded(stored.race)) {
+        stores.race.setState({ live: stored });
+        return events.foundNoRace();
+      }
+      const step = resume(stored, fixes, clock.now());
+      recorder = createRaceRecorder(storage, stored);
+      keep(step);
+      if (!hasEnded(step.live.race)) events.resumed(fixes);
+      announce(step);
+    },
     catchUp: catchUpNow,
     startInOneMinute() {
-      const live = caughtUpRace();
+      // The tap may come between a bell and its wake-up.
+      catchUpNow();
+      const live = raceUnderWay(stores);
       if (!live || live.yard) return;
-      cues.hush();
-      void take(stepTo(startInOneMinute(live, clock.now())));
+      keep(stepTo(startInOneMinute(live, clock.now())));
+      events.firstBellMoved();
     },
     quit() {
-      const live = caughtUpRace();
+      catchUpNow();
+      const live = raceUnderWay(stores);
       if (!live) return;
-      cues.hush();
-      if (live.yard) void take(stepTo(quitRace(live, clock.now())));
+      if (live.yard) advance(stepTo(quitRace(live, clock.now())));
       else discard(live);
     },
     close() {
       const { live } = stores.race.getState();
       if (!live || !hasEnded(live.race)) return;
-      void saves.save(closeLiveRace);
+      void storage.saves.save(closeLiveRace);
       stores.race.setState({ live: null });
+      events.closed();
     },
   };
 }

@@ -1,7 +1,8 @@
-import { isUnderWay } from '../../race/liveRace';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
+import { isTracking } from '../../stores/trackingStore';
 import type { Devices } from '../../types/devices';
+import type { TrackingStatus } from '../../types/permissions';
 import { createAlarm } from '../alarm';
 import { attempt } from '../attempt';
 
@@ -11,54 +12,60 @@ const RETRY_AFTER_MS = 5000;
 
 /** Keeps GPS on from Start to the end of the race, through every rest. */
 export interface TrackingService {
-  /** Starts or stops GPS to suit the race. Safe to repeat. */
-  matchRace: () => void;
+  /** For a new race. It fails if the phone has been locked since the tap on Start. */
+  start: () => void;
+  /** Does nothing with no race, or in the background, where only the system can start GPS. */
+  restart: () => void;
+  stop: () => void;
+  stopAfterLastCue: () => void;
   /** Fixes have arrived, so tracking is on, whoever started it. */
   noteFixes: () => void;
-}
-
-export function isTracking(stores: Stores): boolean {
-  const { tracking } = stores.app.getState();
-  return tracking === 'startedInForeground' || tracking === 'resumedBySystem';
 }
 
 export function createTrackingService(
   { clock, location }: Devices,
   stores: Stores,
+  onChanged: () => void,
 ): TrackingService {
-  const alarm = createAlarm(clock, matchRace);
+  const retry = createAlarm(clock, restart);
+  const lateStop = createAlarm(clock, stop);
+  const isOn = () => isTracking(stores.tracking.getState());
+  const inForeground = () => stores.foreground.getState().inForeground;
 
-  async function start(): Promise<void> {
-    const hasStarted = await attempt('start tracking', location.start);
-    if (hasStarted) return stores.app.setState({ tracking: 'startedInForeground' });
-    if (!isTracking(stores)) stores.app.setState({ tracking: 'failedToStart' });
-    alarm.setFor(clock.now() + RETRY_AFTER_MS);
+  function report(status: TrackingStatus): void {
+    // A batch of fixes, or the answer to a start, can arrive after the race has ended.
+    if (!raceUnderWay(stores)) return;
+    stores.tracking.setState({ status });
+    onChanged();
+  }
+
+  async function startGps(): Promise<void> {
+    const hasStarted = inForeground() && (await attempt('start tracking', location.start));
+    if (hasStarted) return report('startedInForeground');
+    if (!isOn()) report('failedToStart');
+    retry.setFor(clock.now() + RETRY_AFTER_MS);
+  }
+
+  function restart(): void {
+    if (raceUnderWay(stores) && inForeground()) void startGps();
   }
 
   function stop(): void {
-    stores.app.setState({ tracking: 'off' });
+    retry.clear();
+    stores.tracking.setState({ status: 'off' });
     void attempt('stop tracking', location.stop);
   }
 
-  function matchRace(): void {
-    alarm.clear();
-    if (!raceUnderWay(stores)) stop();
-    else if (stores.app.getState().inForeground) void start();
-  }
-
-  function noteFixes(): void {
-    if (!isTracking(stores)) stores.app.setState({ tracking: 'resumedBySystem' });
-  }
-
-  stores.race.subscribe(({ live }, before) => {
-    if (isUnderWay(live) === isUnderWay(before.live)) return;
-    if (live?.race.state === 'finished') return alarm.setFor(clock.now() + KEEP_ON_AFTER_MISS_MS);
-    matchRace();
-
-    const { launch, inForeground } = stores.app.getState();
-    const wasLockedOnStart = isUnderWay(live) && launch === 'ready' && !inForeground;
-    if (wasLockedOnStart) stores.app.setState({ tracking: 'failedToStart' });
-  });
-
-  return { matchRace, noteFixes };
+  return {
+    start() {
+      lateStop.clear();
+      void startGps();
+    },
+    restart,
+    stop,
+    stopAfterLastCue: () => lateStop.setFor(clock.now() + KEEP_ON_AFTER_MISS_MS),
+    noteFixes() {
+      if (!isOn()) report('resumedBySystem');
+    },
+  };
 }

@@ -3,7 +3,6 @@ import { loadRoutePoints } from '../../db/trackPoints';
 import { loadYards } from '../../db/yards';
 import { t } from '../../i18n';
 import { MOST_DRAWN_POINTS, simplifyLine, yardsToDraw } from '../../race/drawnRoute';
-import { hasEnded } from '../../race/liveRace';
 import type { Stores } from '../../stores/createStores';
 import type { Devices } from '../../types/devices';
 import type { Position, Run, Yard } from '../../types/race';
@@ -11,6 +10,8 @@ import { attempt } from '../attempt';
 import type { Storage } from '../storage/saveService';
 
 export interface HistoryService {
+  /** A race joins the history as it ends, whether or not its last write has landed. */
+  add: (run: Run) => void;
   loadYards: (runId: string) => Promise<Yard[]>;
   /** The lines to draw for a run, one per drawn yard. */
   loadRoute: (runId: string) => Promise<Position[][]>;
@@ -24,15 +25,8 @@ export function createHistoryService(
 ): HistoryService {
   const yardsOf = (runId: string) => database.run((sql) => loadYards(sql, runId));
 
-  // A race joins the history as it ends, whether or not its last write has landed.
-  stores.race.subscribe(({ live }) => {
-    if (!live || !hasEnded(live.race)) return;
-    const { runs } = stores.history.getState();
-    const isLogged = runs.some(({ id }) => id === live.race.id);
-    if (!isLogged) stores.history.setState({ runs: [live.race, ...runs] });
-  });
-
   return {
+    add: (run) => stores.history.setState(({ runs }) => ({ runs: [run, ...runs] })),
     loadYards: yardsOf,
     async loadRoute(runId) {
       const yards = yardsToDraw(await yardsOf(runId));

@@ -3,10 +3,10 @@ import { saveSettings } from '../../db/settings';
 import { t } from '../../i18n';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
+import { freshSettings } from '../../stores/settingsStore';
 import type { Devices } from '../../types/devices';
 import { attempt } from '../attempt';
 import type { Storage } from './saveService';
-import { freshSettings } from '../setup/settingsService';
 
 export interface EraseService {
   /** Leaves the app as a fresh install, with a new installId. Does nothing during a race. */

@@ -90,7 +90,26 @@ test('voice off keeps the whistles and the bell', async () => {
 
   await race.waitUntil('1:00');
 
-  expect([race.phone.log.heard.length, race.spoken().length]).toEqual([5, 0]);
+  expect(race.phone.log.heard).toHaveLength(5);
+});
+
+test('voice off says nothing', async () => {
+  const race = await startRace();
+  race.services.settings.change({ voice: false });
+
+  await race.waitUntil('1:00');
+
+  expect(race.spoken()).toEqual([]);
+});
+
+test('the voice speaks at the cue volume', async () => {
+  const race = await startRace();
+  const say = jest.spyOn(race.devices.speech, 'say');
+
+  race.services.settings.change({ volume: 0.4 });
+  await race.waitUntil('-2:50');
+
+  expect(say).toHaveBeenCalledWith('Three minutes', 0.4);
 });
 
 test('haptics stop as soon as they are turned off', async () => {

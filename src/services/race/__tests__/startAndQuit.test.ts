@@ -143,3 +143,33 @@ test('a second race can follow the first', async () => {
 
   expect((await race.rows('races')).map((row) => row.yards_completed)).toEqual([0, 1]);
 });
+
+describe('just after a first bell whose wake-up has not come', () => {
+  let race;
+
+  beforeEach(async () => {
+    race = await startRace();
+    race.process.state.losesWakeUps = true;
+    await race.waitUntil('0:00.5');
+  });
+
+  test('a quit logs the race, and does not discard it', async () => {
+    await race.quit();
+
+    expect(await race.rows('races')).toMatchObject([{ state: 'quit' }]);
+  });
+
+  test('"Start in 1 minute" moves no bell', () => {
+    race.services.race.startInOneMinute();
+
+    expect(race.live().race.firstBellAt).toBe(race.at('0:00'));
+  });
+
+  test('a return to the foreground starts the yard', async () => {
+    await race.setForeground(false);
+
+    await race.setForeground(true);
+
+    expect(race.state()).toBe('running');
+  });
+});

@@ -82,6 +82,17 @@ describe('tracking that fails to start', () => {
     expect(race.phone.notifications.shown).toMatchObject([NOTICE]);
   });
 
+  test('is reported after a stray batch from the race before', async () => {
+    const race = await startRace();
+    await race.quit();
+    await race.process.locationListeners[0].onFixes([race.runner.fixHere(race.clock.now())]);
+    jest.spyOn(race.devices.location, 'start').mockRejectedValue(new Error('refused'));
+
+    await race.start(aFormat());
+
+    expect(race.phone.notifications.shown).toMatchObject([NOTICE]);
+  });
+
   test('is tried again while the app is open', async () => {
     const race = await launchPhone();
     jest.spyOn(race.devices.location, 'start').mockRejectedValueOnce(new Error('refused'));
@@ -121,4 +132,41 @@ describe('location revoked mid-yard, with the phone in a pocket', () => {
   test('does not stop the clock', () => {
     expect(race.heard('bell')).toEqual(['0:00 bell by audio', '5:00 bell by audio']);
   });
+});
+
+describe('location that is switched off and on again, with the phone in a pocket', () => {
+  let race;
+
+  beforeEach(async () => {
+    race = await startRace({ yardDistanceM: 1000, intervalMin: 20 });
+    await race.run({ metres: 60, finishingAt: '0:20' });
+    await race.setForeground(false);
+    race.phone.state.permissions.location = 'switchedOff';
+    await race.waitUntil('1:30');
+    race.phone.state.permissions.location = 'granted';
+    await race.run({ metres: 60, finishingAt: '1:50' });
+  });
+
+  test('is known to be back', () => {
+    expect(race.services.stores.permissions.getState().status.location).toBe('granted');
+  });
+
+  test('is told again when it is lost again', async () => {
+    race.phone.state.permissions.location = 'switchedOff';
+
+    await race.waitUntil('3:00');
+
+    expect(race.spoken().filter((text) => text === "Distance can't be tracked")).toHaveLength(2);
+  });
+});
+
+test('a location error names its cause at once', async () => {
+  const race = await startRace({ platform: 'ios' });
+  race.phone.state.permissions.location = 'denied';
+
+  await race.phone.failLocation();
+
+  expect(race.phone.notifications.shown).toMatchObject([
+    { body: expect.stringContaining("isn't allowed") },
+  ]);
 });

@@ -1,5 +1,5 @@
 import { startRace } from '../../../../test/builders/testRace';
-import { isCheckingFinish } from '../../../race/cues';
+import { isCheckingFinish } from '../../../race/phase';
 
 test('the bell starts the yard', async () => {
   const race = await startRace();

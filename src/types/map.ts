@@ -1,0 +1,7 @@
+import type { Position } from './race';
+
+export interface RouteProps {
+  lines: Position[][];
+  start: Position;
+  colour: string;
+}
