@@ -41,6 +41,7 @@ export function sampleRecords(sample: SampleRun) {
     id,
     formatSnapshot,
     firstBellAt,
+    utcOffsetMs: 0,
     state: 'finished',
     endedAt: bellAt({ firstBellAt, formatSnapshot }, yardsCompleted + 2),
     endReason: 'missedCutoff',

@@ -1,6 +1,6 @@
 import type { SqlConnection } from '../types/devices';
 import { createQueue } from '../utils/queue';
-import { MIGRATIONS } from './migrations';
+import type { Migration } from './migrations/migrations';
 
 export type Job<Result> = (sql: SqlConnection) => Promise<Result>;
 
@@ -26,7 +26,7 @@ const PRAGMAS = `
 /** The first job opens and migrates the database. If that fails, the next job tries again. */
 export function createDatabase(
   open: () => Promise<SqlConnection>,
-  migrations = MIGRATIONS,
+  migrations: Migration[],
 ): Database {
   let connection: SqlConnection | null = null;
   let isMigrated = false;
@@ -46,7 +46,7 @@ export function createDatabase(
   return { run, write: (job) => run((sql) => inTransaction(sql, job)) };
 }
 
-async function migrate(sql: SqlConnection, migrations: string[]): Promise<void> {
+async function migrate(sql: SqlConnection, migrations: Migration[]): Promise<void> {
   const [row] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   let version = row?.user_version ?? 0;
   if (version > migrations.length) {
@@ -54,9 +54,12 @@ async function migrate(sql: SqlConnection, migrations: string[]): Promise<void> 
   }
 
   await sql.execAsync(PRAGMAS);
-  for (const script of migrations.slice(version)) {
+  for (const migration of migrations.slice(version)) {
     version += 1;
-    await inTransaction(sql, () => sql.execAsync(`${script}; PRAGMA user_version = ${version}`));
+    await inTransaction(sql, async () => {
+      await migration(sql);
+      await sql.execAsync(`PRAGMA user_version = ${version}`);
+    });
   }
 }
 

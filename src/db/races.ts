@@ -4,18 +4,19 @@ import type { Format, Race, Run } from '../types/race';
 type RaceRow<Record extends Race> = Omit<Record, 'formatSnapshot'> & { formatSnapshot: string };
 
 const SELECT_RACES = `
-  SELECT id, format_snapshot AS formatSnapshot, first_bell_at AS firstBellAt, state,
-    ended_at AS endedAt, end_reason AS endReason, yards_completed AS yardsCompleted,
-    total_distance_m AS totalDistanceM, health_saved_at AS healthSavedAt
+  SELECT id, format_snapshot AS formatSnapshot, first_bell_at AS firstBellAt,
+    utc_offset_ms AS utcOffsetMs, state, ended_at AS endedAt, end_reason AS endReason,
+    yards_completed AS yardsCompleted, total_distance_m AS totalDistanceM,
+    health_saved_at AS healthSavedAt
   FROM races`;
 
 export async function saveRace(sql: SqlConnection, race: Race): Promise<void> {
   await sql.runAsync(
     `INSERT INTO races (id, format_snapshot, first_bell_at, state, ended_at, end_reason,
-       yards_completed, total_distance_m)
-     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8)
+       yards_completed, total_distance_m, utc_offset_ms)
+     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9)
      ON CONFLICT (id) DO UPDATE SET first_bell_at = ?3, state = ?4, ended_at = ?5,
-       end_reason = ?6, yards_completed = ?7, total_distance_m = ?8`,
+       end_reason = ?6, yards_completed = ?7, total_distance_m = ?8, utc_offset_ms = ?9`,
     [
       race.id,
       JSON.stringify(race.formatSnapshot),
@@ -25,6 +26,7 @@ export async function saveRace(sql: SqlConnection, race: Race): Promise<void> {
       race.endReason,
       race.yardsCompleted,
       race.totalDistanceM,
+      race.utcOffsetMs,
     ],
   );
 }

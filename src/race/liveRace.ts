@@ -1,7 +1,6 @@
 import type { EpochMs, Fix, Format, Race, Run, Yard } from '../types/race';
 import { MINUTE_MS } from '../utils/time';
 import { ODOMETER_AT_BELL, type Odometer } from './distance/odometer';
-import { oneMinuteAfter } from './schedule';
 
 /** What a race under way remembers beyond its records. It is stored, so a resume is exact. */
 export interface RaceMemory {
@@ -21,17 +20,19 @@ export interface LiveRace extends RaceMemory {
   yard: Yard | null;
 }
 
+export type FirstBell = Pick<Race, 'firstBellAt' | 'utcOffsetMs'>;
+
 export function createLiveRace(
   id: string,
   format: Format,
-  firstBellAt: EpochMs,
+  firstBell: FirstBell,
   now: EpochMs,
 ): LiveRace {
   return {
     race: {
       id,
       formatSnapshot: format,
-      firstBellAt,
+      ...firstBell,
       state: 'corral',
       endedAt: null,
       endReason: null,
@@ -49,11 +50,10 @@ export function createLiveRace(
   };
 }
 
-export function startInOneMinute(live: LiveRace, now: EpochMs): LiveRace {
-  const firstBellAt = oneMinuteAfter(now);
+export function startInOneMinute(live: LiveRace, firstBell: FirstBell): LiveRace {
   // The whistles up to the two-minute one are skipped. The one-minute whistle may be due right now.
-  const cuedUntil = firstBellAt - 2 * MINUTE_MS;
-  return { ...live, race: { ...live.race, firstBellAt }, cuedUntil };
+  const cuedUntil = firstBell.firstBellAt - 2 * MINUTE_MS;
+  return { ...live, race: { ...live.race, ...firstBell }, cuedUntil };
 }
 
 export function hasEnded(race: Race): race is Run {

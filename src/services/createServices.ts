@@ -1,4 +1,5 @@
 import { createDatabase } from '../db/database';
+import { listMigrations } from '../db/migrations/migrations';
 import { createStores } from '../stores/createStores';
 import type { Devices } from '../types/devices';
 import type { Fix } from '../types/race';
@@ -29,7 +30,7 @@ export function createServices(devices: Devices) {
   const stores = createStores(devices);
   const isReady = () => stores.launch.getState().status === 'ready';
 
-  const database = createDatabase(devices.openDatabase);
+  const database = createDatabase(devices.openDatabase, listMigrations(clock.utcOffsetMs));
   const saves = createSaveService(devices, stores, database);
   const storage = { database, saves };
 

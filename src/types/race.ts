@@ -18,6 +18,8 @@ export interface Race {
   id: string;
   formatSnapshot: Format;
   firstBellAt: EpochMs;
+  /** How far local time was ahead of UTC at the first bell. It dates the run wherever it is opened. */
+  utcOffsetMs: number;
   state: 'corral' | 'running' | 'finished' | 'quit';
   endedAt: EpochMs | null;
   endReason: EndReason | null;

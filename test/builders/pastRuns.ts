@@ -8,7 +8,7 @@ export async function phoneWithRuns(yardCounts, options) {
   for (const [index, yardsCompleted] of yardCounts.entries()) {
     await saveSampleRun(race.phone.sql, {
       id: `run-${index + 1}`,
-      firstBellAt: new Date(2027, 0, index + 1, 12).getTime(),
+      firstBellAt: Date.UTC(2027, 0, index + 1, 12),
       yardsCompleted,
       format: aFormat(),
       pointsPerYard: 20,

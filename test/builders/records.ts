@@ -17,6 +17,7 @@ export function aRun(changes = {}) {
     id: 'run',
     formatSnapshot: aFormat(),
     firstBellAt: FIRST_BELL_AT,
+    utcOffsetMs: 0,
     state: 'finished',
     endedAt: FIRST_BELL_AT + 600_000,
     endReason: 'missedCutoff',

@@ -8,7 +8,8 @@ const addNote = (text) => (sql) => sql.runAsync('INSERT INTO notes (text) VALUES
 const allNotes = (sql) => sql.getAllAsync('SELECT * FROM notes', []);
 
 let connection;
-const openAt = (...migrations) => createDatabase(async () => connection, migrations);
+const migrationOf = (script) => (sql) => sql.execAsync(script);
+const openAt = (...scripts) => createDatabase(async () => connection, scripts.map(migrationOf));
 
 beforeEach(() => {
   connection = openNodeSqlite();
@@ -60,7 +61,7 @@ test('writes work again once a full disk has room', async () => {
 
 test('the file is opened once, however many jobs run', async () => {
   const open = jest.fn(async () => connection);
-  const database = createDatabase(open, [VERSION_1]);
+  const database = createDatabase(open, [migrationOf(VERSION_1)]);
 
   await Promise.all([database.run(allNotes), database.run(allNotes)]);
 

@@ -2,6 +2,7 @@ import { aFormat, aRun, aYard } from '../../../test/builders/records';
 import { openNodeSqlite } from '../../../test/fakes/nodeSqlite';
 import { createDatabase } from '../database';
 import { loadDefaultFormat, saveFormat } from '../formats';
+import { listMigrations } from '../migrations/migrations';
 import { deleteRace, loadRuns, saveRace } from '../races';
 import { loadRoutePoints, saveTrackPoints } from '../trackPoints';
 import { loadYards, saveYard } from '../yards';
@@ -24,7 +25,10 @@ let sql;
 
 beforeEach(async () => {
   sql = openNodeSqlite();
-  await createDatabase(async () => sql).write(async () => {
+  await createDatabase(
+    async () => sql,
+    listMigrations(() => 0),
+  ).write(async () => {
     await saveRace(sql, aRun());
     await saveYard(sql, aYard());
   });

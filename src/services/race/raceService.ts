@@ -1,8 +1,14 @@
 import { closeLiveRace } from '../../db/liveRace';
 import { deleteRace } from '../../db/races';
 import { catchUp, nextCatchUpAt, resume, stepTo, type Step } from '../../race/catchUp';
-import { createLiveRace, hasEnded, startInOneMinute, type LiveRace } from '../../race/liveRace';
-import { firstBellAfter } from '../../race/schedule';
+import {
+  createLiveRace,
+  hasEnded,
+  startInOneMinute,
+  type FirstBell,
+  type LiveRace,
+} from '../../race/liveRace';
+import { firstBellAfter, oneMinuteAfter } from '../../race/schedule';
 import { quitRace } from '../../race/verdict';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
@@ -69,6 +75,10 @@ export function createRaceService(
     if (live) advance(catchUp(live, fixes, clock.now()));
   }
 
+  function firstBellOf(firstBellAt: EpochMs): FirstBell {
+    return { firstBellAt, utcOffsetMs: clock.utcOffsetMs(firstBellAt) };
+  }
+
   function discard({ race }: LiveRace): void {
     alarm.clear();
     void storage.saves.save((sql) => deleteRace(sql, race.id));
@@ -84,7 +94,7 @@ export function createRaceService(
 
       const now = clock.now();
       const bellAt = firstBellAt ?? firstBellAfter(now, format.intervalSec, clock.utcOffsetMs);
-      const live = createLiveRace(phoneInfo.newId(), format, bellAt, now);
+      const live = createLiveRace(phoneInfo.newId(), format, firstBellOf(bellAt), now);
       recorder = createRaceRecorder(storage, live);
       keep(stepTo(live));
       events.started(live.race);
@@ -107,7 +117,7 @@ export function createRaceService(
       catchUpNow();
       const live = raceUnderWay(stores);
       if (!live || live.yard) return;
-      keep(stepTo(startInOneMinute(live, clock.now())));
+      keep(stepTo(startInOneMinute(live, firstBellOf(oneMinuteAfter(clock.now())))));
       events.firstBellMoved();
     },
     quit() {

@@ -1,9 +1,5 @@
-/**
- * One script per database version, in order. Never edit a released one: add the next.
- * Instants are epoch milliseconds.
- */
-export const MIGRATIONS = [
-  `
+/** Instants are epoch milliseconds. */
+export const VERSION_1_SCHEMA = `
   CREATE TABLE settings (
     only_row INTEGER PRIMARY KEY CHECK (only_row = 1),
     unit TEXT NOT NULL CHECK (unit IN ('mi', 'km')),
@@ -79,5 +75,4 @@ export const MIGRATIONS = [
     at INTEGER NOT NULL,
     event TEXT NOT NULL
   );
-  `,
-];
+  `;
