@@ -1,4 +1,4 @@
-import type { Step } from '../race/catchUp';
+import type { Step } from '../race/step';
 import type { LiveRace, RaceMemory } from '../race/liveRace';
 import type { SqlConnection } from '../types/devices';
 import { loadRace, saveRace } from './races';

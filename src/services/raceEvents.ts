@@ -1,4 +1,4 @@
-import type { Step } from '../race/catchUp';
+import type { Step } from '../race/step';
 import type { Fix, Race, Run } from '../types/race';
 import type { AnalyticsService } from './analytics/analyticsService';
 import { attempt } from './attempt';

@@ -1,5 +1,5 @@
 import { tapForVerdict, wristState } from '../../companions/wrist';
-import type { Step } from '../../race/catchUp';
+import type { Step } from '../../race/step';
 import type { Stores } from '../../stores/createStores';
 import type { WristTap } from '../../types/companions';
 import type { Devices } from '../../types/devices';

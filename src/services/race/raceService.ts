@@ -1,6 +1,6 @@
 import { closeLiveRace } from '../../db/liveRace';
 import { deleteRace } from '../../db/races';
-import { catchUp, nextCatchUpAt, resume, stepTo, type Step } from '../../race/catchUp';
+import { catchUp, nextCatchUpAt, resume } from '../../race/catchUp';
 import {
   createLiveRace,
   hasEnded,
@@ -9,6 +9,7 @@ import {
   type LiveRace,
 } from '../../race/liveRace';
 import { firstBellAfter, oneMinuteAfter } from '../../race/schedule';
+import { stepTo, type Step } from '../../race/step';
 import { quitRace } from '../../race/verdict';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
