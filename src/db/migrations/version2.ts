@@ -3,6 +3,7 @@ import type { Clock, SqlConnection } from '../../types/devices';
 const NEW_COLUMNS = `
   ALTER TABLE races ADD COLUMN utc_offset_ms INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE races ADD COLUMN is_deleted INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE formats ADD COLUMN unit TEXT CHECK (unit IN ('mi', 'km'));
 `;
 
 export async function migrateToVersion2(

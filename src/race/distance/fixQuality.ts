@@ -2,7 +2,7 @@ import type { Fix, Position } from '../../types/race';
 import { metresBetween } from './geodesic';
 
 const WORST_ACCURACY_M = 30;
-const TOP_SPEED_MPS = 12;
+export const TOP_SPEED_MPS = 12;
 // Rounding two positions to seven decimals moves them up to 1.6 cm apart.
 const ROUNDING_M = 0.02;
 const GAP_SEC = 10;
