@@ -41,7 +41,7 @@ export function runExpo(args: string[], options = {}) {
   return runScript('expo/bin/cli', args, options);
 }
 
-export function linkedModules(platform: 'apple' | 'android') {
+export function autolinking(platform: 'apple' | 'android') {
   const report = runScript('expo/bin/autolinking', ['resolve', '--platform', platform, '--json']);
-  return JSON.parse(report).modules;
+  return JSON.parse(report);
 }
