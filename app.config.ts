@@ -60,7 +60,7 @@ const config: ExpoConfig = {
     },
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
-      // Fixes arrive as persisted jobs. Without this, the first one crashes the app.
+      // A restart clears every alarm. With this, notifee books the backup bells again.
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.VIBRATE',
@@ -77,6 +77,9 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Built with Xcode 27, an app without scenes stops at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withBackgroundStart',
     [
       'expo-location',
       {

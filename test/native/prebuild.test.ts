@@ -92,6 +92,38 @@ describe('the iOS project', () => {
   });
 });
 
+describe('the launch on iOS', () => {
+  const appDelegate = () => read('ios/Loneyard/AppDelegate.swift');
+
+  test("declares Expo's scene delegate", () => {
+    const { UIApplicationSceneManifest } = plist.parse(read('ios/Loneyard/Info.plist'));
+
+    expect(UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
+  test('hands that delegate the factory that it starts the app with', () => {
+    expect(appDelegate()).toMatch(/class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  });
+
+  test('leaves the window to the scene', () => {
+    expect(appDelegate()).not.toContain('startReactNative');
+  });
+
+  test('starts JavaScript with no scene, in a release only', () => {
+    const [, inRelease] = appDelegate().match(/#if !DEBUG\n([^#]*)#endif/);
+
+    expect(inRelease).toContain('factory.rootViewFactory.initializeReactHost(');
+  });
+
+  test('makes that start after the factory exists and before the launch returns', () => {
+    expect(appDelegate()).toMatch(
+      /let factory = .*initializeReactHost.*return super.application\(application, didFinish/s,
+    );
+  });
+});
+
 describe('the targets inside the iOS app', () => {
   const objects = () => IOSConfig.XcodeUtils.getPbxproj(project).hash.project.objects;
 
@@ -252,6 +284,12 @@ describe('the Android project', () => {
     const [, repository] = read('android/build.gradle').match(/url "\$rootDir\/(.*notifee.*)"/);
 
     expect(exists(join('android', repository, 'app/notifee/core'))).toBe(true);
+  });
+
+  test("asks no other repository for notifee's core", () => {
+    expect(read('android/build.gradle')).toMatch(
+      /exclusiveContent \{.*@notifee.*includeGroup "app.notifee"/s,
+    );
   });
 
   test('takes the maps key from the environment', () => {
