@@ -22,7 +22,7 @@ const ANDROID_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1000,
   distanceInterval: 0,
-  // Each delivery is a job, and Android rations jobs. This applies only in the background.
+  // Batches spare the battery. This applies only in the background.
   deferredUpdatesInterval: 5000,
   foregroundService: {
     notificationTitle: t('system.tracking.title'),
@@ -46,14 +46,30 @@ function toFix({ timestamp, coords }: Location.LocationObject): Fix {
   };
 }
 
+let isAnEventOpen = false;
+
+/**
+ * When Android has started the app for its fixes, it shuts JavaScript down 2 s after the last
+ * event ends, and every wake-up is lost. So the first event never ends.
+ */
+async function holdOneEventOpen(): Promise<void> {
+  if (isAnEventOpen) return;
+  isAnEventOpen = true;
+  await new Promise(() => {});
+}
+
 // A stop takes two native calls, and a start that slipped between them would be undone.
 const inOrder = createQueue();
 
 export const location: LocationSource = {
   listen(listener) {
     defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
-      if (error) listener.onError();
-      else await listener.onFixes(data.locations.map(toFix));
+      try {
+        if (error) listener.onError();
+        else await listener.onFixes(data.locations.map(toFix));
+      } finally {
+        if (Platform.OS === 'android') await holdOneEventOpen();
+      }
     });
   },
 

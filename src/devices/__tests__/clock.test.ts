@@ -4,8 +4,7 @@ import { clock } from '../clock';
 const NOON = Date.UTC(2027, 0, 7, 12);
 const HOUR_MS = 3_600_000;
 
-let mockNativeTimer;
-const mockWakeAfter = jest.fn((delayMs) => new Promise((wake) => mockNativeTimer(wake, delayMs)));
+const mockWakeAfter = jest.fn();
 
 jest.mock('expo', () => ({
   requireNativeModule: (name) => ({ WakeUp: { wakeAfter: mockWakeAfter } })[name],
@@ -22,8 +21,9 @@ function wakeAt(at) {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOON });
-  mockNativeTimer = setTimeout;
-  mockWakeAfter.mockClear();
+  const nativeTimer = setTimeout;
+  mockWakeAfter.mockReset();
+  mockWakeAfter.mockImplementation((delayMs) => new Promise((wake) => nativeTimer(wake, delayMs)));
 });
 
 afterEach(() => jest.useRealTimers());
@@ -73,10 +73,10 @@ test('a wake-up cancelled half-way never comes', async () => {
   expect(wokenAt).toEqual([]);
 });
 
-test('a cancelled wake-up leaves no timer after ten seconds', async () => {
+test('a cancelled wake-up leaves no timer after eleven seconds', async () => {
   wakeAt(NOON + HOUR_MS).cancel();
 
-  await pass(10_000);
+  await pass(11_000);
 
   expect(jest.getTimerCount()).toBe(0);
 });
@@ -98,14 +98,63 @@ test('the offset is positive east of Greenwich', () => {
 });
 
 if (Platform.OS === 'android') {
-  test('a wake-up comes while JS timers are frozen', async () => {
-    const frozenTimers = jest.spyOn(globalThis, 'setTimeout').mockReturnValue(0);
-    const { wokenAt } = wakeAt(NOON + 60_000);
+  const fail = () => Promise.reject(new Error('The context was lost'));
+  const neverAnswer = () => new Promise(() => {});
+
+  beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}));
+
+  describe('with the screen off, where JS timers stop,', () => {
+    beforeEach(() => void jest.spyOn(globalThis, 'setTimeout').mockReturnValue(0));
+    afterEach(() => setTimeout.mockRestore());
+
+    test('a wake-up comes at its instant', async () => {
+      const { wokenAt } = wakeAt(NOON + 60_000);
+
+      await pass(60_000);
+
+      expect(wokenAt).toEqual([NOON + 60_000]);
+    });
+
+    test.each([
+      ['fails', fail],
+      ['never answers', neverAnswer],
+    ])('a wake-up whose native call %s comes 100 ms late', async (_, fault) => {
+      mockWakeAfter.mockImplementationOnce(fault);
+      const { wokenAt } = wakeAt(NOON + 5000);
+
+      await pass(60_000);
+
+      expect(wokenAt).toEqual([NOON + 5100]);
+    });
+
+    test('a wake-up whose spare call fails too comes with the next one', async () => {
+      mockWakeAfter.mockImplementationOnce(fail).mockImplementationOnce(fail);
+      const { wokenAt } = wakeAt(NOON + 5000);
+
+      wakeAt(NOON + 8000);
+      await pass(60_000);
+
+      expect(wokenAt).toEqual([NOON + 8000]);
+    });
+
+    test('a native timer that always fails is not asked over and over', async () => {
+      mockWakeAfter.mockImplementation(fail);
+      const { cancel } = wakeAt(NOON + 5000);
+
+      await pass(60_000);
+      cancel();
+
+      expect(mockWakeAfter).toHaveBeenCalledTimes(2);
+    });
+  });
+
+  test('with the screen on, a wake-up comes though the native timer always fails', async () => {
+    mockWakeAfter.mockImplementation(fail);
+    const { wokenAt } = wakeAt(NOON + 5000);
 
     await pass(60_000);
-    frozenTimers.mockRestore();
 
-    expect(wokenAt).toEqual([NOON + 60_000]);
+    expect(wokenAt).toEqual([NOON + 5100]);
   });
 
   test('the native timer is given whole milliseconds', () => {

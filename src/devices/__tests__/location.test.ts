@@ -113,6 +113,12 @@ describe('tracking', () => {
 });
 
 describe('a delivery', () => {
+  // On Android the first one never ends.
+  beforeAll(() => {
+    location.listen(listener);
+    void deliver({ error: {} });
+  });
+
   test('becomes fixes', async () => {
     expect(await fixFrom({})).toEqual({
       t: 1000,
