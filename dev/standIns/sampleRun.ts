@@ -11,6 +11,7 @@ import { CHAIR, travel } from './course';
 export interface SampleRun {
   id: string;
   firstBellAt: EpochMs;
+  utcOffsetMs?: number;
   yardsCompleted: number;
   format?: FormatValues;
   pointsPerYard?: number;
@@ -41,7 +42,7 @@ export function sampleRecords(sample: SampleRun) {
     id,
     formatSnapshot,
     firstBellAt,
-    utcOffsetMs: 0,
+    utcOffsetMs: sample.utcOffsetMs ?? 0,
     state: 'finished',
     endedAt: bellAt({ firstBellAt, formatSnapshot }, yardsCompleted + 2),
     endReason: 'missedCutoff',

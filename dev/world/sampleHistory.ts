@@ -1,8 +1,9 @@
+import dayjs from 'dayjs';
 import { phoneInfo } from '../../src/devices/phoneInfo';
 import { CLASSIC } from '../../src/race/formatDraft';
 import type { SqlConnection } from '../../src/types/devices';
 import type { EpochMs } from '../../src/types/race';
-import { DAY_MS, HOUR_MS } from '../../src/utils/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/time';
 import { saveSampleRun } from '../standIns/sampleRun';
 
 const SAMPLES = [
@@ -24,6 +25,7 @@ const SAMPLES = [
 export async function saveSampleHistory(sql: SqlConnection, now: EpochMs): Promise<void> {
   for (const { daysAgo, ...sample } of SAMPLES) {
     const firstBellAt = Math.floor(now / HOUR_MS) * HOUR_MS - daysAgo * DAY_MS;
-    await saveSampleRun(sql, { ...sample, id: phoneInfo.newId(), firstBellAt });
+    const utcOffsetMs = dayjs(firstBellAt).utcOffset() * MINUTE_MS;
+    await saveSampleRun(sql, { ...sample, id: phoneInfo.newId(), firstBellAt, utcOffsetMs });
   }
 }

@@ -12,7 +12,8 @@ import { darkPalette, type Tone } from '../theme/palettes';
 import type { Face, Glance } from '../types/companions';
 import type { Race } from '../types/race';
 import type { Unit } from '../types/settings';
-import { distanceLeftText, distanceWithUnit } from '../utils/distanceText';
+import { distanceLeftText } from '../utils/distanceText';
+import { totalDistanceText } from '../utils/runText';
 
 export function glanceAt(live: LiveRace, unit: Unit): Glance {
   const { race } = live;
@@ -72,7 +73,7 @@ function overFace(race: Race, unit: Unit): Face {
 }
 
 function totalText(race: Race, unit: Unit): string {
-  return t('companions.total', { distance: distanceWithUnit(race.totalDistanceM, unit) });
+  return t('companions.total', { distance: `${totalDistanceText(race, unit)} ${unit}` });
 }
 
 function badge(symbol: string, tone: Tone): Pick<Face, 'symbol' | 'rgb'> {

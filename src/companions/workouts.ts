@@ -1,4 +1,4 @@
-import { yardEndAt, yardRestMs, yardStopAt, yardTimeMs } from '../race/results';
+import { yardEndAt, yardStopAt, yardTimeMs } from '../race/results';
 import type { WorkoutEvent, WorkoutOutline, WorkoutPoint, WorkoutYard } from '../types/companions';
 import type { Run, Yard } from '../types/race';
 import { HOUR_MS } from '../utils/time';
@@ -14,8 +14,8 @@ export interface Workout {
 /** A run as one workout, or as several split at a bell if it is too long for one. */
 export function workoutsOf(run: Run, yards: Yard[], version: number): Workout[] {
   const workouts: Workout[] = [];
-  // A quit on the very bell leaves a yard of no length, which cannot be a segment.
-  for (const yard of yards.filter((each) => yardTimeMs(run, each) > 0)) {
+  // A yard in which the runner never set off would be a segment of no length.
+  for (const yard of yards.filter((each) => each.distanceM > 0 && yardTimeMs(run, each) > 0)) {
     const endAt = yardEndAt(run, yard);
     const latest = workouts.at(-1);
     if (latest && endAt - latest.outline.startAt < WORKOUT_LIMIT_MS) {
@@ -37,12 +37,12 @@ export function workoutYard(
   route: WorkoutPoint[],
 ): WorkoutYard {
   const { startAt, distanceM } = yard;
-  const stopAt = yardStopAt(run, yard);
+  const stopAt = yardStopAt(run, yard, route);
 
   const events: WorkoutEvent[] = [];
   if (startAt > outline.startAt) events.push({ kind: 'resume', startAt, endAt: startAt });
   events.push({ kind: 'segment', startAt, endAt: stopAt });
-  if (yardRestMs(run, yard)) events.push({ kind: 'pause', startAt: stopAt, endAt: stopAt });
+  if (stopAt < yardEndAt(run, yard)) events.push({ kind: 'pause', startAt: stopAt, endAt: stopAt });
 
   const sync = { id: `${run.id}/distance/${yard.index}`, version: outline.sync.version };
   return { sync, startAt, stopAt, distanceM, events, route };

@@ -43,10 +43,13 @@ export function loadRoutePoints(sql: SqlConnection, yard: Yard): Promise<RoutePo
   );
 }
 
-export async function countRoutePoints(sql: SqlConnection, raceId: string): Promise<number> {
-  const [row] = await sql.getAllAsync<{ count: number }>(
-    `SELECT count(*) AS count FROM track_points WHERE race_key = ${RACE_KEY} AND accepted`,
+/** How many seconds of a race's yards have an accepted point. */
+export async function countRouteSeconds(sql: SqlConnection, raceId: string): Promise<number> {
+  const yards = await sql.getAllAsync<{ seconds: number }>(
+    `SELECT count(DISTINCT CAST(t / 1000 AS INTEGER)) AS seconds FROM track_points
+     WHERE race_key = ${RACE_KEY} AND accepted
+     GROUP BY yard_index`,
     [raceId],
   );
-  return row?.count ?? 0;
+  return yards.reduce((sum, { seconds }) => sum + seconds, 0);
 }

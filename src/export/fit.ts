@@ -1,5 +1,5 @@
 import crc16 from 'crc/calculators/crc16';
-import { totalTimeMs, yardEndAt, yardStopAt, yardTimeMs } from '../race/results';
+import { totalTimeMs, yardEndAt, yardStopAt } from '../race/results';
 import type { EpochMs, Run, Yard } from '../types/race';
 import { ACTIVITY, EVENT, FILE_ID, LAP, RECORD, SESSION } from './fitMessages';
 import { fitTime, recordsOf } from './fitRecords';
@@ -17,18 +17,15 @@ const LAP_STOP = { event: 9, eventType: 1 };
 const SESSION_STOP = { event: 8, eventType: 1 };
 const ACTIVITY_STOP = { event: 26, eventType: 1 };
 
+/** The header, which is written first, states the size of all that follows. */
 interface FitContents {
   yardCount: number;
-  pointCount: number;
-  /** At the end of the run. */
-  utcOffsetMs: number;
+  /** One for each second that has an accepted point. */
+  recordCount: number;
 }
 
 /** A FIT activity with one lap per yard, bell to bell. The timer stops during each rest. */
-export function createFitWriter(
-  run: Run,
-  { yardCount, pointCount, utcOffsetMs }: FitContents,
-): RunWriter {
+export function createFitWriter(run: Run, { yardCount, recordCount }: FitContents): RunWriter {
   const totals = { timerMs: 0, distanceCm: 0 };
   let checksum = 0;
 
@@ -41,18 +38,19 @@ export function createFitWriter(
   return {
     begin() {
       const opening = joined([FILE_ID.definition, fileId(run), ...DEFINITIONS]);
-      const yardsSize = yardCount * (2 * EVENT.size + LAP.size) + pointCount * RECORD.size;
+      const yardsSize = yardCount * (2 * EVENT.size + LAP.size) + recordCount * RECORD.size;
       return emit(fileHeader(opening.length + yardsSize + SESSION.size + ACTIVITY.size), opening);
     },
     yard(yard, points) {
       const records = recordsOf(yard, points, totals.distanceCm);
-      const lap = lapOf(run, yard);
+      const stopAt = yardStopAt(run, yard, points);
+      const lap = lapOf(run, yard, stopAt);
       totals.timerMs += lap.timerMs;
       totals.distanceCm += lap.distanceCm;
       return emit(
         timerEvent(TIMER_START, yard.startAt),
         RECORD.encode(records),
-        timerEvent(TIMER_STOP, yardStopAt(run, yard)),
+        timerEvent(TIMER_STOP, stopAt),
         LAP.encode([lap]),
       );
     },
@@ -75,7 +73,7 @@ export function createFitWriter(
         timerMs: totals.timerMs,
         sessionCount: 1,
         type: MANUAL_ACTIVITY,
-        localTime: fitTime(run.endedAt + utcOffsetMs),
+        localTime: fitTime(run.endedAt + run.utcOffsetMs),
       };
       const closing = emit(SESSION.encode([session]), ACTIVITY.encode([activity]));
       return joined([closing, Uint8Array.of(checksum & 0xff, checksum >> 8)]);
@@ -99,14 +97,14 @@ function timerEvent(event: typeof TIMER_START, at: EpochMs): Uint8Array {
   return EVENT.encode([{ ...event, time: fitTime(at) }]);
 }
 
-function lapOf(run: Run, yard: Yard) {
+function lapOf(run: Run, yard: Yard, stopAt: EpochMs) {
   return {
     ...LAP_STOP,
     index: yard.index - 1,
     time: fitTime(yardEndAt(run, yard)),
     startTime: fitTime(yard.startAt),
     elapsedMs: yardEndAt(run, yard) - yard.startAt,
-    timerMs: yardTimeMs(run, yard),
+    timerMs: stopAt - yard.startAt,
     distanceCm: Math.round(yard.distanceM * 100),
     sport: RUNNING,
   };

@@ -81,6 +81,7 @@ export const RECORD = messageKind(
     lat: [0, SINT32],
     lon: [1, SINT32],
     distanceCm: [5, UINT32],
+    speedMmps: [6, UINT16],
     altitude: [2, UINT16],
   },
 );

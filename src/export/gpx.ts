@@ -1,6 +1,10 @@
 import escapeMarkup from 'escape-html';
 import type { EpochMs, RoutePoint, Run } from '../types/race';
 import type { RunWriter } from './runWriter';
+import { thinRoute } from './thinRoute';
+
+// Uploads to training logs are reported to stop at 25 MB, and a point takes up to 107 bytes.
+const MOST_POINTS = 230_000;
 
 // XML 1.0 has no way to write control characters or half a surrogate pair.
 const NOT_IN_XML = /[^\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
@@ -9,6 +13,7 @@ const NOT_IN_XML = /[^\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 export function createGpxWriter(run: Run): RunWriter {
   const encoder = new TextEncoder();
   const name = escapeMarkup(run.formatSnapshot.name.replace(NOT_IN_XML, ' '));
+  const pointsPerYard = Math.floor(MOST_POINTS / (run.yardsCompleted + 1));
   return {
     begin: () =>
       encoder.encode(`<?xml version="1.0" encoding="UTF-8"?>
@@ -16,8 +21,10 @@ export function createGpxWriter(run: Run): RunWriter {
 <metadata><name>${name}</name><time>${timeText(run.firstBellAt)}</time></metadata>
 <trk><name>${name}</name><type>running</type>
 `),
-    yard: (_yard, points) =>
-      encoder.encode(`<trkseg>\n${points.map(pointText).join('')}</trkseg>\n`),
+    yard(_yard, points) {
+      const lines = thinRoute(points, pointsPerYard).map(pointText);
+      return encoder.encode(`<trkseg>\n${lines.join('')}</trkseg>\n`);
+    },
     end: () => encoder.encode('</trk>\n</gpx>\n'),
   };
 }

@@ -20,13 +20,15 @@ export function yardEndAt(run: Run, yard: Yard): EpochMs {
   return Math.min(yard.cutoffAt, run.endedAt);
 }
 
-/** When the runner stopped running: at the finish, the cutoff or the quit. */
-export function yardStopAt(run: Run, yard: Yard): EpochMs {
-  return yard.finishedAt ?? yardEndAt(run, yard);
+/** When the runner stopped running: at the finish, or else when the distance last grew. */
+export function yardStopAt(run: Run, yard: Yard, route: { t: EpochMs }[]): EpochMs {
+  const lastStep = yard.distanceM > 0 ? route.at(-1) : undefined;
+  return yard.finishedAt ?? Math.min(lastStep?.t ?? yard.startAt, yardEndAt(run, yard));
 }
 
+/** From the bell to the finish, the cutoff or the quit. */
 export function yardTimeMs(run: Run, yard: Yard): number {
-  return yardStopAt(run, yard) - yard.startAt;
+  return (yard.finishedAt ?? yardEndAt(run, yard)) - yard.startAt;
 }
 
 /** Null for a yard that was not finished. */

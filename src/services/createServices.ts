@@ -39,7 +39,7 @@ export function createServices(devices: Devices) {
   const permissions = createPermissionService(devices, stores);
   const analytics = createAnalyticsService(devices, stores, storage);
   const history = createHistoryService(devices, stores, storage);
-  const exporter = createExportService(devices, storage, analytics);
+  const exporter = createExportService(devices, stores, storage, analytics);
   const health = createHealthService(devices, stores, storage);
   const eraser = createEraseService(devices, stores, storage);
   const companions = createCompanionService(devices, stores);

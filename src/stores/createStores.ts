@@ -8,6 +8,7 @@ import { createRaceStore } from './raceStore';
 import { createSaveStore } from './saveStore';
 import { createSettingsStore } from './settingsStore';
 import { createTrackingStore } from './trackingStore';
+import { createTransferStore } from './transferStore';
 
 export type Stores = ReturnType<typeof createStores>;
 
@@ -21,6 +22,7 @@ export function createStores({ lifecycle, phoneInfo }: Devices) {
     permissions: createPermissionStore(),
     saves: createSaveStore(),
     history: createHistoryStore(),
+    transfers: createTransferStore(),
     format: createFormatStore(),
     settings: createSettingsStore(phoneInfo),
   };

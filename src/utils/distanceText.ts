@@ -12,6 +12,18 @@ export function distanceLeftText(metres: number, unit: Unit): string {
   return roundedText(metres, unit, Math.ceil);
 }
 
+/** How much of a yard is covered. An unfinished yard never reads as a whole one. */
+export function coveredText(metres: number, yardDistanceM: number, unit: Unit): string {
+  const mostM = metres < yardDistanceM ? readingBelowM(yardDistanceM, unit) : yardDistanceM;
+  return distanceText(Math.min(metres, mostM), unit);
+}
+
+/** The distance that reads one last digit less: 190 m for 200 m in kilometres. */
+export function readingBelowM(metres: number, unit: Unit): number {
+  const reading = Number(distanceText(metres, unit));
+  return (reading - (reading > 10 ? 0.1 : 0.01)) * METRES_PER_UNIT[unit];
+}
+
 export function distanceWithUnit(metres: number, unit: Unit): string {
   return `${distanceText(metres, unit)} ${unit}`;
 }

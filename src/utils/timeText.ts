@@ -29,10 +29,6 @@ export function timeOfDay(at: EpochMs, uses24HourClock: boolean): { value: strin
   return { value: time.format(`h:mm${seconds}`), unit: time.format('A') };
 }
 
-export function dateText(at: EpochMs): string {
-  return dayjs(at).format('D MMM YYYY');
-}
-
 function secondsText(totalSeconds: number): string {
   const seconds = Math.max(0, totalSeconds);
   const hours = Math.floor(seconds / 3600);

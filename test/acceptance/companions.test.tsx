@@ -71,7 +71,7 @@ test('check 12: saving to Health gives a workout with one segment per yard and t
   expect(workouts).toMatchObject([{ startAt: app.at('0:00'), endAt: app.at('10:00') }]);
   expect(events.filter(({ kind }) => kind === 'segment')).toMatchObject([
     { startAt: app.at('0:00'), endAt: app.at('2:30') },
-    { startAt: app.at('5:00'), endAt: app.at('10:00') },
+    { startAt: app.at('5:00'), endAt: app.at('5:30') },
   ]);
   expect(accepted.length).toBeGreaterThan(20);
   expect(workouts[0].yards.flatMap((yard) => yard.route)).toMatchObject(

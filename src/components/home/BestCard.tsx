@@ -5,7 +5,7 @@ import { space } from '../../theme/measures';
 import type { Run } from '../../types/race';
 import type { Unit } from '../../types/settings';
 import { distanceWithUnit } from '../../utils/distanceText';
-import { dateText } from '../../utils/timeText';
+import { runDateText } from '../../utils/runText';
 import AppText from '../common/AppText';
 import BigNumber from '../common/BigNumber';
 import Card from '../common/Card';
@@ -31,7 +31,7 @@ export default function BestCard({ best, unit }: BestCardProps) {
           <AppText variant="figure">{distanceWithUnit(completedDistanceM(best), unit)}</AppText>
           <AppText tone="quiet">{best.formatSnapshot.name}</AppText>
           <AppText variant="caption" tone="quiet">
-            {dateText(best.firstBellAt)}
+            {runDateText(best)}
           </AppText>
         </>
       ) : (

@@ -7,9 +7,8 @@ import { darkPalette } from '../../theme/palettes';
 import { typeScale } from '../../theme/typeScale';
 import type { Run } from '../../types/race';
 import type { Unit } from '../../types/settings';
-import { distanceWithUnit } from '../../utils/distanceText';
-import { formatLine } from '../../utils/runText';
-import { dateText, durationText } from '../../utils/timeText';
+import { formatLine, runDateText, totalDistanceText } from '../../utils/runText';
+import { durationText } from '../../utils/timeText';
 import Wordmark from '../common/Wordmark';
 import YardRing from './YardRing';
 
@@ -24,14 +23,14 @@ const RING_SIZE = 212;
 /** A picture to post: always dark, of one size, and with no map, since a route starts at home. */
 export default function ResultCard({ ref, run, unit }: ResultCardProps) {
   const figures = [
-    { label: t('common.distance'), value: distanceWithUnit(run.totalDistanceM, unit) },
+    { label: t('common.distance'), value: `${totalDistanceText(run, unit)} ${unit}` },
     { label: t('common.time'), value: durationText(totalTimeMs(run)) },
   ];
   return (
     <View ref={ref} collapsable={false} style={styles.card}>
       <View style={styles.head}>
         <Wordmark color={darkPalette.text} />
-        <Print style={styles.quiet}>{dateText(run.firstBellAt)}</Print>
+        <Print style={styles.quiet}>{runDateText(run)}</Print>
       </View>
       <View style={styles.ring}>
         <View style={StyleSheet.absoluteFill}>

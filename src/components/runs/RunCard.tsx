@@ -6,18 +6,17 @@ import { totalTimeMs } from '../../race/results';
 import { radius, space } from '../../theme/measures';
 import type { Palette } from '../../theme/palettes';
 import type { Run } from '../../types/race';
-import type { Unit } from '../../types/settings';
-import { distanceWithUnit } from '../../utils/distanceText';
-import { dateText, durationText } from '../../utils/timeText';
+import { durationText } from '../../utils/timeText';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 
 interface RunCardProps {
   run: Run;
-  unit: Unit;
+  start: string;
+  distance: string;
 }
 
-export default function RunCard({ run, unit }: RunCardProps) {
+export default function RunCard({ run, start, distance }: RunCardProps) {
   const styles = useStyles(stylesFor);
   const isLarge = useLargeText();
   return (
@@ -29,9 +28,9 @@ export default function RunCard({ run, unit }: RunCardProps) {
         </AppText>
       </View>
       <View style={styles.words}>
-        <AppText variant="strong">{dateText(run.firstBellAt)}</AppText>
+        <AppText variant="strong">{start}</AppText>
         <AppText variant="caption">
-          {distanceWithUnit(run.totalDistanceM, unit)} · {durationText(totalTimeMs(run))}
+          {distance} · {durationText(totalTimeMs(run))}
         </AppText>
         <AppText variant="caption" tone="quiet">
           {run.formatSnapshot.name}

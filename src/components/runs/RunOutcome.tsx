@@ -4,7 +4,7 @@ import { endingOf, totalTimeMs } from '../../race/results';
 import { space } from '../../theme/measures';
 import type { Run } from '../../types/race';
 import type { Unit } from '../../types/settings';
-import { distanceText } from '../../utils/distanceText';
+import { totalDistanceText } from '../../utils/runText';
 import { durationText } from '../../utils/timeText';
 import BigNumber from '../common/BigNumber';
 import Chip from '../common/Chip';
@@ -40,7 +40,7 @@ export default function RunOutcome({ run, unit, honour }: RunOutcomeProps) {
       <FigureGrid>
         <Figure
           label={t('race.over.totalDistance')}
-          value={distanceText(run.totalDistanceM, unit)}
+          value={totalDistanceText(run, unit)}
           unit={unit}
         />
         <Figure label={t('race.over.totalTime')} value={durationText(totalTimeMs(run))} />

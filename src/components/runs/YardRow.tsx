@@ -8,7 +8,7 @@ import { space } from '../../theme/measures';
 import type { Palette } from '../../theme/palettes';
 import type { Run, Yard } from '../../types/race';
 import type { Unit } from '../../types/settings';
-import { distanceWithUnit } from '../../utils/distanceText';
+import { coveredText } from '../../utils/distanceText';
 import { durationText, timeLeftText } from '../../utils/timeText';
 import AppText from '../common/AppText';
 import IconLabel from '../common/IconLabel';
@@ -22,7 +22,7 @@ interface YardRowProps {
 const COLUMNS = ['yard', 'distance', 'time', 'rest'] as const;
 
 export default function YardRow({ run, yard, unit }: YardRowProps) {
-  const distance = distanceWithUnit(yard.distanceM, unit);
+  const distance = `${coveredText(yard.distanceM, run.formatSnapshot.yardDistanceM, unit)} ${unit}`;
   const time = durationText(yardTimeMs(run, yard));
   const restMs = yardRestMs(run, yard);
   // The time rounds down and the rest up, so that the two add up to the interval.
@@ -88,7 +88,8 @@ const stylesFor = (palette: Palette) =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      paddingBottom: space.medium,
+      paddingVertical: space.medium,
+      backgroundColor: palette.page,
       borderBottomWidth: 1,
       borderBottomColor: palette.cardBorder,
     },

@@ -1,10 +1,12 @@
+import { travel } from '../../../dev/standIns/course';
 import { readGpx } from '../../../test/builders/readers';
-import { aFormat, aRun, aYard } from '../../../test/builders/records';
+import { aFormat, aRun, aYard, FIRST_BELL_AT } from '../../../test/builders/records';
+import { metresBetween } from '../../race/distance/geodesic';
 import { createGpxWriter } from '../gpx';
 import { pointAt, run, written } from './twoYards';
 
-function exported(points) {
-  return readGpx(written(createGpxWriter(run), [{ yard: aYard(), points }])).trk.trkseg[0].trkpt;
+function exported(points, ofRun = run) {
+  return readGpx(written(createGpxWriter(ofRun), [{ yard: aYard(), points }])).trk.trkseg[0].trkpt;
 }
 
 const nameRead = (name) =>
@@ -50,4 +52,31 @@ test('a name with markup, quotes and an emoji stays text', () => {
 
 test('characters that XML cannot hold become spaces', () => {
   expect(nameRead('a\u0007b\ud83dc\uffffd')).toBe('a b c d');
+});
+
+describe('a yard with a wavering point for every second of its hour', () => {
+  const longRun = aRun({ yardsCompleted: 120 });
+  const lengthOf = (line) =>
+    line.slice(1).reduce((sum, to, i) => sum + metresBetween(line[i], to), 0);
+
+  // Every number is as wide as it gets: south, far west, high up and between seconds.
+  let place = { lat: -45, lon: -170 };
+  const points = Array.from({ length: 3600 }, (_, second) => {
+    place = travel(place, second / 10 + 15 * Math.sin(second ** 2), 6706 / 3600);
+    return { ...place, t: FIRST_BELL_AT + second * 1000 + 123, altitudeM: 1234.5 };
+  });
+
+  test('takes under 25 MB when run 120 times', () => {
+    expect(120 * createGpxWriter(longRun).yard(aYard(), points).length).toBeLessThan(25e6);
+  });
+
+  test('keeps its length within 0.5% when run 120 times', () => {
+    const line = exported(points, longRun).map(({ lat, lon }) => ({ lat: +lat, lon: +lon }));
+
+    expect(lengthOf(line) / lengthOf(points)).toBeGreaterThan(0.995);
+  });
+
+  test('keeps every point when run 60 times', () => {
+    expect(exported(points, aRun({ yardsCompleted: 60 }))).toHaveLength(3600);
+  });
 });

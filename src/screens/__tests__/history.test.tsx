@@ -16,10 +16,18 @@ beforeEach(async () => {
 
 test('the best is pinned on top, and keeps its place among the runs, newest first', () => {
   expect(rowNames()).toEqual([
-    'Personal best: 1 Jan 2027, 5 yards, 1.12 km, Garden',
-    '2 Jan 2027, 3 yards, 0.72 km, Garden',
-    '1 Jan 2027, 5 yards, 1.12 km, Garden',
+    'Personal best: 1 Jan 2027, 12:00, 5 yards, 1.00 km, Garden',
+    '2 Jan 2027, 12:00, 3 yards, 0.72 km, Garden',
+    '1 Jan 2027, 12:00, 5 yards, 1.12 km, Garden',
   ]);
+});
+
+test("the pinned best shows its completed yards' distance", () => {
+  expect(button(/^Personal best/)).toHaveTextContent(/1\.00 km/);
+});
+
+test('a row shows its start time', () => {
+  expect(button(/^2 Jan/)).toHaveTextContent(/2 Jan 2027, 12:00/);
 });
 
 test('a screen reader can delete a run without swiping', async () => {
@@ -41,5 +49,5 @@ test('Home shows the change after a deletion', async () => {
 
   await tap('Back');
 
-  expect(rowNames()).toEqual(['1 Jan 2027, 5 yards, 1.12 km, Garden']);
+  expect(rowNames()).toEqual(['1 Jan 2027, 12:00, 5 yards, 1.12 km, Garden']);
 });

@@ -4,11 +4,8 @@ import EmptyNote from '../../components/common/EmptyNote';
 import IconButton from '../../components/common/IconButton';
 import Page from '../../components/common/Page';
 import PillButton from '../../components/common/PillButton';
-import SectionTitle from '../../components/common/SectionTitle';
-import Tappable from '../../components/common/Tappable';
 import Wordmark from '../../components/common/Wordmark';
 import BestCard from '../../components/home/BestCard';
-import RunCard from '../../components/runs/RunCard';
 import { usePalette } from '../../hooks/usePalette';
 import { usePersonalBest } from '../../hooks/useRuns';
 import { useServices } from '../../hooks/useServices';
@@ -18,8 +15,8 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { hasEnded, isRaceUnderWay } from '../../race/liveRace';
 import { space } from '../../theme/measures';
-import { runSummary } from '../../utils/runText';
 import UnsavedNotice from '../notices/UnsavedNotice';
+import LastRun from './LastRun';
 
 export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { stores } = useServices();
@@ -77,15 +74,10 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         onPress={() => navigation.navigate('FormatSetup')}
       />
       {lastRun && (
-        <>
-          <SectionTitle text={t('home.lastRun')} />
-          <Tappable
-            label={runSummary(lastRun, unit)}
-            onPress={() => navigation.navigate('RunDetail', { runId: lastRun.id })}
-          >
-            <RunCard run={lastRun} unit={unit} />
-          </Tappable>
-        </>
+        <LastRun
+          run={lastRun}
+          onOpen={() => navigation.navigate('RunDetail', { runId: lastRun.id })}
+        />
       )}
     </Page>
   );

@@ -7,7 +7,7 @@ import { t } from '../../i18n';
 import { speedMps } from '../../race/distance/pace';
 import { metresCovered, metresToGo, nextBellAt } from '../../race/liveRace';
 import { expectedRestMs } from '../../race/outlook';
-import { distanceLeftText, distanceText } from '../../utils/distanceText';
+import { coveredText, distanceLeftText } from '../../utils/distanceText';
 import { DASH, durationText, paceText, timeLeftText } from '../../utils/timeText';
 
 export function DistanceToGo() {
@@ -30,7 +30,9 @@ export function TimeLeft() {
 
 export function Covered() {
   const unit = useUnit();
-  const value = useLive((live) => distanceText(metresCovered(live), unit));
+  const value = useLive((live) =>
+    coveredText(metresCovered(live), live.race.formatSnapshot.yardDistanceM, unit),
+  );
   return <Figure label={t('race.covered')} value={value} unit={unit} />;
 }
 

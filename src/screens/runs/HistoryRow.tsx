@@ -1,10 +1,9 @@
 import DeletableRow from '../../components/runs/DeletableRow';
 import RunCard from '../../components/runs/RunCard';
+import { useRunWords } from '../../hooks/useRunWords';
 import { useServices } from '../../hooks/useServices';
-import { useUnit } from '../../hooks/useUnit';
 import { t } from '../../i18n';
 import type { Run } from '../../types/race';
-import { runSummary } from '../../utils/runText';
 
 interface HistoryRowProps {
   run: Run;
@@ -14,8 +13,7 @@ interface HistoryRowProps {
 
 export default function HistoryRow({ run, isPinned = false, onOpen }: HistoryRowProps) {
   const { history, dialogs } = useServices();
-  const unit = useUnit();
-  const summary = runSummary(run, unit);
+  const { start, distance, summary } = useRunWords(run, { asBest: isPinned });
 
   async function confirmDelete(): Promise<void> {
     const question = t('runs.delete', { returnObjects: true, summary });
@@ -28,7 +26,7 @@ export default function HistoryRow({ run, isPinned = false, onOpen }: HistoryRow
       onPress={() => onOpen(run)}
       onDelete={() => void confirmDelete()}
     >
-      <RunCard run={run} unit={unit} />
+      <RunCard run={run} start={start} distance={distance} />
     </DeletableRow>
   );
 }

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
 import IconLabel from '../../components/common/IconLabel';
 import RouteSketch from '../../components/runs/RouteSketch';
@@ -7,7 +8,12 @@ import { usePalette } from '../../hooks/usePalette';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 
-export default function RoutePanel({ runId }: { runId: string }) {
+interface RoutePanelProps {
+  runId: string;
+  yardsStarted: number;
+}
+
+export default function RoutePanel({ runId, yardsStarted }: RoutePanelProps) {
   const { history, StreetMap } = useServices();
   const palette = usePalette();
   const route = useLoaded(history.loadRoute, runId);
@@ -36,9 +42,14 @@ export default function RoutePanel({ runId }: { runId: string }) {
 
   const Drawing = StreetMap ?? RouteSketch;
   return (
-    <Card accessible role="img" aria-label={t('runs.route')} style={styles.square}>
-      <Drawing lines={route.value} start={start} colour={palette.orange} />
-    </Card>
+    <>
+      <Card accessible role="img" aria-label={t('runs.route')} style={styles.square}>
+        <Drawing lines={route.value} start={start} colour={palette.orange} />
+      </Card>
+      <AppText variant="caption" tone="quiet" centred>
+        {t('runs.yardsDrawn', { drawn: route.value.length, started: yardsStarted })}
+      </AppText>
+    </>
   );
 }
 

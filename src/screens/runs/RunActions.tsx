@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import PillButton from '../../components/common/PillButton';
@@ -7,46 +7,33 @@ import SideBySide from '../../components/common/SideBySide';
 import ResultCard from '../../components/runs/ResultCard';
 import { useRun } from '../../hooks/useRuns';
 import { useServices } from '../../hooks/useServices';
+import { useSlice } from '../../hooks/useSlice';
 import { useUnit } from '../../hooks/useUnit';
 import { t } from '../../i18n';
+import type { Transfer } from '../../stores/transferStore';
 import { space } from '../../theme/measures';
 import type { Run } from '../../types/race';
 
-type Work = (onProgress: (share: number) => void) => Promise<void>;
-
 /** What Race over and Run detail both offer. */
 export default function RunActions({ run }: { run: Run }) {
-  const { exporter, health } = useServices();
+  const { exporter, health, stores } = useServices();
   const unit = useUnit();
   const isInHealth = Boolean(useRun(run.id)?.healthSavedAt);
   const card = useRef<View>(null);
-  const [percent, setPercent] = useState<number | null>(null);
-  const isBusy = percent !== null;
-
-  async function perform(work: Work): Promise<void> {
-    setPercent(0);
-    await work((share) => setPercent(Math.floor(share * 100)));
-    setPercent(null);
-  }
+  const transfer = useSlice(stores.transfers, ({ byRunId }) => byRunId[run.id]);
+  const isBusy = transfer !== undefined;
 
   return (
     <View style={styles.actions}>
       <View aria-hidden style={styles.unseen}>
         <ResultCard ref={card} run={run} unit={unit} />
       </View>
-      {isBusy && (
-        <>
-          <AppText variant="caption" tone="quiet" centred>
-            {t('runs.export.progress', { percent })}
-          </AppText>
-          <ProgressBar label={t('runs.export.progress', { percent })} percent={percent} />
-        </>
-      )}
+      {transfer && <TransferProgress {...transfer} />}
       <PillButton
         icon="share-outline"
         label={t('runs.export.card')}
         disabled={isBusy}
-        onPress={() => void perform(() => exporter.shareCard(run, card))}
+        onPress={() => void exporter.shareCard(run, card)}
       />
       <SideBySide leastWidth={120}>
         {(['fit', 'gpx'] as const).map((kind) => (
@@ -54,7 +41,7 @@ export default function RunActions({ run }: { run: Run }) {
             key={kind}
             label={t(`runs.export.${kind}`)}
             disabled={isBusy}
-            onPress={() => void perform((onProgress) => exporter.shareTrack(run, kind, onProgress))}
+            onPress={() => void exporter.shareTrack(run, kind)}
           />
         ))}
       </SideBySide>
@@ -63,10 +50,22 @@ export default function RunActions({ run }: { run: Run }) {
           icon={isInHealth ? 'checkmark-circle' : 'heart'}
           label={t(isInHealth ? 'runs.export.healthSaved' : 'runs.export.health')}
           disabled={isBusy || isInHealth}
-          onPress={() => void perform((onProgress) => health.save(run, onProgress))}
+          onPress={() => void health.save(run)}
         />
       )}
     </View>
+  );
+}
+
+function TransferProgress({ to, percent }: Transfer) {
+  const label = t(`runs.export.progress.${to}`, { percent });
+  return (
+    <>
+      <AppText variant="caption" tone="quiet" centred>
+        {label}
+      </AppText>
+      <ProgressBar label={label} percent={percent} />
+    </>
   );
 }
 

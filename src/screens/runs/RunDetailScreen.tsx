@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import { pageContent } from '../../components/common/Page';
@@ -12,27 +12,30 @@ import { useServices } from '../../hooks/useServices';
 import { useUnit } from '../../hooks/useUnit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { endingOf } from '../../race/results';
 import { space } from '../../theme/measures';
-import { formatLine } from '../../utils/runText';
-import { dateText } from '../../utils/timeText';
+import { formatLine, runDateText, startTimeText } from '../../utils/runText';
 import RoutePanel from './RoutePanel';
 import RunActions from './RunActions';
 
 export default function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>) {
   const { runId } = route.params;
+  const { history, phoneInfo } = useServices();
   const unit = useUnit();
   const run = useRun(runId);
   const isBest = usePersonalBest()?.id === runId;
-  const yards = useLoaded(useServices().history.loadYards, runId);
+  const yards = useLoaded(history.loadYards, runId);
   if (!run) return null;
 
   return (
     <PageFrame>
-      <TopBar title={dateText(run.firstBellAt)} onBack={() => navigation.goBack()} />
+      <TopBar title={runDateText(run)} onBack={() => navigation.goBack()} />
       {yards.status !== 'loading' && (
-        <FlatList
-          data={yards.status === 'ready' ? yards.value : []}
-          contentContainerStyle={pageContent}
+        <SectionList
+          sections={yards.status === 'ready' ? [{ data: yards.value }] : []}
+          stickySectionHeadersEnabled
+          renderSectionHeader={() => <YardTableHead />}
+          contentContainerStyle={[pageContent, styles.table]}
           keyExtractor={(yard) => String(yard.index)}
           renderItem={({ item }) => <YardRow run={run} yard={item} unit={unit} />}
           ListHeaderComponent={
@@ -42,21 +45,18 @@ export default function RunDetailScreen({ navigation, route }: ScreenProps<'RunD
                   {run.formatSnapshot.name}
                 </AppText>
                 <AppText variant="caption" tone="quiet" centred>
+                  {startTimeText(run, phoneInfo.uses24HourClock())} ·{' '}
                   {formatLine(run.formatSnapshot, unit)}
                 </AppText>
               </View>
               <RunOutcome run={run} unit={unit} honour={isBest ? t('common.personalBest') : null} />
-              <RoutePanel runId={runId} />
-              <View style={styles.tableHead}>
-                {yards.status === 'ready' ? (
-                  <YardTableHead />
-                ) : (
-                  <Banner icon="warning" tone="error" title={t('runs.yardsFailed')} />
-                )}
-              </View>
+              <RunActions run={run} />
+              <RoutePanel runId={runId} yardsStarted={endingOf(run).yardNumber} />
+              {yards.status === 'failed' && (
+                <Banner icon="warning" tone="error" title={t('runs.yardsFailed')} />
+              )}
             </View>
           }
-          ListFooterComponent={<RunActions run={run} />}
         />
       )}
     </PageFrame>
@@ -64,6 +64,6 @@ export default function RunDetailScreen({ navigation, route }: ScreenProps<'RunD
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.medium },
-  tableHead: { marginTop: space.small },
+  summary: { gap: space.medium, paddingBottom: space.small },
+  table: { gap: 0 },
 });

@@ -1,15 +1,17 @@
-import { countRoutePoints, loadRoutePoints } from '../../db/trackPoints';
+import { countRouteSeconds, loadRoutePoints } from '../../db/trackPoints';
 import { loadYards } from '../../db/yards';
 import { fileNameOf } from '../../export/fileName';
 import { createFitWriter } from '../../export/fit';
 import { createGpxWriter } from '../../export/gpx';
 import { t } from '../../i18n';
+import type { Stores } from '../../stores/createStores';
 import type { Devices } from '../../types/devices';
 import type { Run } from '../../types/race';
 import type { OpenFile, ViewRef } from '../../types/sharing';
 import type { AnalyticsService } from '../analytics/analyticsService';
 import { attempt } from '../attempt';
 import type { Storage } from '../storage/saveService';
+import { transferRun, type OnProgress } from './transferRun';
 
 const MIME_TYPES = { gpx: 'application/gpx+xml', fit: 'application/vnd.ant.fit', png: 'image/png' };
 
@@ -18,12 +20,13 @@ type TrackKind = Exclude<FileKind, 'png'>;
 
 /** Neither call rejects: a failure shows a toast. */
 export interface ExportService {
-  shareTrack: (run: Run, kind: TrackKind, onProgress?: (share: number) => void) => Promise<void>;
+  shareTrack: (run: Run, kind: TrackKind) => Promise<void>;
   shareCard: (run: Run, card: ViewRef) => Promise<void>;
 }
 
 export function createExportService(
-  { clock, files, sharing, snapshots, toasts }: Devices,
+  { files, sharing, snapshots, toasts }: Devices,
+  stores: Stores,
   { database, saves }: Storage,
   analytics: AnalyticsService,
 ): ExportService {
@@ -44,42 +47,37 @@ export function createExportService(
     await sharing.share(file.uri, MIME_TYPES[kind]);
   }
 
-  async function exportTrack(
-    run: Run,
-    kind: TrackKind,
-    onProgress?: (share: number) => void,
-  ): Promise<void> {
+  async function exportTrack(run: Run, kind: TrackKind, onProgress: OnProgress): Promise<void> {
     if (!(await saves.flush())) return toasts.show('error', t('runs.export.unsaved'));
-    const pointCount = await database.run((sql) => countRoutePoints(sql, run.id));
-    if (pointCount === 0) return toasts.show('error', t('runs.export.nothing'));
+    const recordCount = await database.run((sql) => countRouteSeconds(sql, run.id));
+    if (recordCount === 0) return toasts.show('error', t('runs.export.nothing'));
 
     const yards = await database.run((sql) => loadYards(sql, run.id));
-    const contents = {
-      yardCount: yards.length,
-      pointCount,
-      utcOffsetMs: clock.utcOffsetMs(run.endedAt),
-    };
+    const contents = { yardCount: yards.length, recordCount };
     const writer = kind === 'gpx' ? createGpxWriter(run) : createFitWriter(run, contents);
     await writeAndShare(run, kind, async (file) => {
       file.write(writer.begin());
       for (const yard of yards) {
         const points = await database.run((sql) => loadRoutePoints(sql, yard));
         file.write(writer.yard(yard, points));
-        onProgress?.(yard.index / yards.length);
+        onProgress(yard.index / yards.length);
       }
       file.write(writer.end());
     });
   }
 
-  async function reportingFailure(work: () => Promise<void>): Promise<void> {
-    if (!(await attempt('export', work))) toasts.show('error', t('runs.export.failed'));
+  function exportOrReport(run: Run, work: (onProgress: OnProgress) => Promise<void>) {
+    return transferRun(stores, run, 'file', async (onProgress) => {
+      const isExported = await attempt('export', () => work(onProgress));
+      if (!isExported) toasts.show('error', t('runs.export.failed'));
+    });
   }
 
   return {
-    shareTrack: (run, kind, onProgress) =>
-      reportingFailure(() => exportTrack(run, kind, onProgress)),
+    shareTrack: (run, kind) =>
+      exportOrReport(run, (onProgress) => exportTrack(run, kind, onProgress)),
     shareCard: (run, card) =>
-      reportingFailure(() =>
+      exportOrReport(run, () =>
         writeAndShare(run, 'png', async (file) => file.write(await snapshots.capturePng(card))),
       ),
   };

@@ -8,13 +8,12 @@ import type { Run } from '../../types/race';
 import { createQueue } from '../../utils/queue';
 import { attempt } from '../attempt';
 import type { Storage } from '../storage/saveService';
-
-type OnProgress = (share: number) => void;
+import { transferRun, type OnProgress } from './transferRun';
 
 export interface HealthService {
   isAvailable: boolean;
   /** Tells the runner how it went with a toast. Never rejects. */
-  save: (run: Run, onProgress: OnProgress) => Promise<void>;
+  save: (run: Run) => Promise<void>;
 }
 
 export function createHealthService(
@@ -68,6 +67,9 @@ export function createHealthService(
 
   return {
     isAvailable: health.isAvailable,
-    save: (run, onProgress) => inOrder(() => saveOrReport(run, onProgress)),
+    save: (run) =>
+      transferRun(stores, run, 'health', (onProgress) =>
+        inOrder(() => saveOrReport(run, onProgress)),
+      ),
   };
 }

@@ -1,4 +1,4 @@
-import { distanceLeftText, distanceText, distanceWithUnit } from '../distanceText';
+import { coveredText, distanceLeftText, distanceText, distanceWithUnit } from '../distanceText';
 import { toGoWords } from '../toGoWords';
 
 test.each([
@@ -8,6 +8,18 @@ test.each([
   [42_195, '42.2'],
 ])('%i m reads %s km', (metres, text) => {
   expect(distanceText(metres, 'km')).toBe(text);
+});
+
+test.each([
+  [135, 200, 'km', '0.14'],
+  [195, 200, 'km', '0.19'],
+  [200, 200, 'km', '0.20'],
+  [195, 200, 'mi', '0.11'],
+  [6705, 6706, 'mi', '4.16'],
+  [9999, 10_000, 'km', '9.99'],
+  [21_090, 21_097, 'km', '21.0'],
+])('%i m of a %i m yard, in %s, reads %s', (metres, yardDistanceM, unit, text) => {
+  expect(coveredText(metres, yardDistanceM, unit)).toBe(text);
 });
 
 test('24 classic yards read 100.0 mi', () => {

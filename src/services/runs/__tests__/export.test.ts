@@ -1,12 +1,17 @@
 import { phoneWithRuns } from '../../../../test/builders/pastRuns';
 import { readFit } from '../../../../test/builders/readers';
 import { muteWarnings, startRace } from '../../../../test/builders/testRace';
+import { durationText } from '../../../utils/timeText';
 
 muteWarnings();
 
-function share(race, kind, onProgress) {
+function share(race, kind) {
   const [run] = race.services.stores.history.getState().runs;
-  return race.services.exporter.shareTrack(run, kind, onProgress);
+  return race.services.exporter.shareTrack(run, kind);
+}
+
+function onProgress(race, listener) {
+  race.services.stores.transfers.subscribe(({ byRunId }) => listener(byRunId['run-1']?.percent));
 }
 
 test('a run with no points has nothing to export', async () => {
@@ -30,13 +35,34 @@ test("a raced run's .fit holds its total distance", async () => {
   expect(sessions).toMatchObject([{ total_distance: 300, num_laps: 2 }]);
 });
 
-test('progress is reported after each yard', async () => {
+test('two yards of 47:28 and one in the chair are 1:34:56 of running', async () => {
+  const race = await startRace({ intervalMin: 60 });
+  await race.run({ metres: 200.1, from: '46:28', finishingAt: '47:28' });
+  await race.run({ metres: 200.1, from: '1:46:28', finishingAt: '1:47:28' });
+  await race.waitUntil('3:01:00');
+
+  await share(race, 'fit');
+
+  const { sessions } = await readFit(race.phone.log.shared[0].bytes);
+  expect(durationText(sessions[0].total_timer_time * 1000)).toBe('1:34:56');
+});
+
+test('progress is reported after each yard, and then cleared', async () => {
   const race = await phoneWithRuns([3]);
-  const shares = [];
+  const percents = [];
+  onProgress(race, (percent) => percents.push(percent));
 
-  await share(race, 'gpx', (progress) => shares.push(progress));
+  await share(race, 'gpx');
 
-  expect(shares).toEqual([0.25, 0.5, 0.75, 1]);
+  expect(percents).toEqual([0, 25, 50, 75, 100, undefined]);
+});
+
+test('a run that is being exported is not exported again', async () => {
+  const race = await phoneWithRuns([3]);
+
+  await Promise.all([share(race, 'gpx'), share(race, 'gpx')]);
+
+  expect(race.phone.log.shared).toHaveLength(1);
 });
 
 describe('a failure half-way', () => {
@@ -46,7 +72,8 @@ describe('a failure half-way', () => {
     race = await phoneWithRuns([3]);
     const failNextRead = () =>
       jest.spyOn(race.phone.sql, 'getAllAsync').mockRejectedValueOnce(new Error('I/O'));
-    await share(race, 'gpx', failNextRead);
+    onProgress(race, (percent) => percent === 50 && failNextRead());
+    await share(race, 'gpx');
   });
 
   test('shows a toast', () => {
@@ -68,4 +95,17 @@ test('a run whose last fixes are unsaved is not exported without them', async ()
   await share(race, 'gpx');
 
   expect(race.phone.log.toasts.at(-1)).toContain("This run isn't saved yet");
+});
+
+test('no two records of a .fit share a second when the phone took two fixes a second', async () => {
+  const race = await startRace();
+  await race.waitUntil('0:00');
+  await race.runner.runUntil(race.at('0:30'), 201, 500);
+  await race.quit();
+
+  await share(race, 'fit');
+
+  const { records } = await readFit(race.phone.log.shared[0].bytes);
+  const times = records.map(({ timestamp }) => Number(timestamp));
+  expect(times).toEqual([...new Set(times)]);
 });

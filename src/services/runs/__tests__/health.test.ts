@@ -1,11 +1,11 @@
 import { saveSampleRun } from '../../../../dev/standIns/sampleRun';
+import { phoneWithRuns } from '../../../../test/builders/pastRuns';
 import { FIRST_BELL_AT } from '../../../../test/builders/records';
 import { launchPhone, muteWarnings, startRace } from '../../../../test/builders/testRace';
 
 const healthOf = (race) => race.phone.companions.health;
 const latestRun = (race) => race.services.stores.history.getState().runs[0];
-const save = (race, onProgress = () => {}) =>
-  race.services.health.save(latestRun(race), onProgress);
+const save = (race) => race.services.health.save(latestRun(race));
 const eventsOf = (workout) => workout.yards.flatMap(({ events }) => events);
 
 async function raceWithOneYardDone() {
@@ -67,6 +67,29 @@ test('a race quit during a rest ends paused', async () => {
   expect(eventsOf(workout).map(({ kind }) => kind)).toEqual(['segment', 'pause']);
 });
 
+test('a yard spent in the chair is no segment', async () => {
+  const race = await raceWithOneYardDone();
+  await race.standUntil('10:01');
+
+  await save(race);
+
+  const kinds = eventsOf(healthOf(race).workouts()[0]).map(({ kind }) => kind);
+  expect(kinds).toEqual(['segment', 'pause']);
+});
+
+test('an unfinished yard pauses when its distance last grew', async () => {
+  const race = await raceWithOneYardDone();
+  await race.run({ metres: 60, from: '5:00', finishingAt: '5:30' });
+  await race.standUntil('10:01');
+
+  await save(race);
+
+  expect(eventsOf(healthOf(race).workouts()[0]).slice(-2)).toEqual([
+    { kind: 'segment', startAt: race.at('5:00'), endAt: race.at('5:30') },
+    { kind: 'pause', startAt: race.at('5:30'), endAt: race.at('5:30') },
+  ]);
+});
+
 test('a point with no altitude says so with a negative accuracy', async () => {
   const race = await endedRace();
   await race.phone.sql.execAsync('UPDATE track_points SET altitude_m = NULL');
@@ -95,15 +118,6 @@ test('a save is remembered by the next launch', async () => {
   expect(latestRun(race).healthSavedAt).toBe(race.at('5:30'));
 });
 
-test('progress is reported a yard at a time', async () => {
-  const race = await endedRace();
-  const shares = [];
-
-  await save(race, (share) => shares.push(share));
-
-  expect(shares).toEqual([0.5, 1]);
-});
-
 test('a second save replaces the workout, its route and its distances', async () => {
   const race = await endedRace();
   const marks = () =>
@@ -124,16 +138,25 @@ test('a second save replaces the workout, its route and its distances', async ()
   expect(marks()).toEqual(firstIds.map((id) => ({ id, version: race.at('6:00') })));
 });
 
-test('two saves at once do not mix their yards', async () => {
+test('a run that is being saved is not saved again', async () => {
   const race = await endedRace();
 
   await Promise.all([save(race), save(race)]);
 
-  expect(
-    healthOf(race)
-      .workouts()
-      .map(({ yards }) => yards.length),
-  ).toEqual([2]);
+  expect(race.phone.log.toasts).toEqual(['Saved to Health']);
+});
+
+test('two runs saved at once do not mix their yards', async () => {
+  const race = await phoneWithRuns([1, 3], { platform: 'ios' });
+
+  await Promise.all(
+    race.services.stores.history.getState().runs.map((run) => race.services.health.save(run)),
+  );
+
+  expect(healthOf(race).workouts()).toMatchObject([
+    { yards: { length: 4 } },
+    { yards: { length: 2 } },
+  ]);
 });
 
 test('a 119-yard race is split at a bell into workouts of under 96 hours', async () => {
@@ -194,6 +217,15 @@ describe('nothing is saved, and a toast says why,', () => {
     await save(race);
 
     expectNotSaved(race, "isn't fully stored");
+  });
+
+  test('when the run has no points', async () => {
+    const race = await startRace({ platform: 'ios' });
+    await race.waitUntil('6:00');
+
+    await save(race);
+
+    expectNotSaved(race, 'Nothing to save');
   });
 
   test('when the runner quit on the first bell itself', async () => {
