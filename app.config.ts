@@ -5,13 +5,16 @@ const APP_ID = 'app.loneyard';
 const DARK_BACKGROUND = '#050505';
 const LIGHT_BACKGROUND = '#FAFAFA';
 
-/** The system plays these with the app dead, so they go into the native projects too. */
+/** The system plays these for notifications, so they go into the native projects too. */
 const NOTIFICATION_SOUNDS = [
   './assets/sounds/three_whistles.wav',
   './assets/sounds/two_whistles.wav',
   './assets/sounds/one_whistle.wav',
   './assets/sounds/pips.wav',
   './assets/sounds/cowbell.wav',
+  './assets/sounds/no_gps.wav',
+  './assets/sounds/behind_pace.wav',
+  './assets/sounds/stopped_short.wav',
   './assets/sounds/tracking_stopped.wav',
 ];
 

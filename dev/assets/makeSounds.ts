@@ -10,12 +10,17 @@ import { SAMPLE_RATE } from './synth/signal';
 
 const ROOT = path.join(__dirname, '../..');
 
-for (const kind of Object.keys(CUE_SOUNDS) as CueKind[]) {
-  const { name, lengthMs } = CUE_SOUNDS[kind];
+function write(name: string, samples: ArrayLike<number>): void {
   const file = `assets/sounds/${name}.wav`;
   console.log(file);
 
   const wave = new WaveFile();
-  wave.fromScratch(1, SAMPLE_RATE, '16', master(RECIPES[kind](), lengthMs));
+  wave.fromScratch(1, SAMPLE_RATE, '16', samples);
   writeFileSync(path.join(ROOT, file), wave.toBuffer());
 }
+
+for (const kind of Object.keys(CUE_SOUNDS) as CueKind[]) {
+  const { name, lengthMs } = CUE_SOUNDS[kind];
+  write(name, master(RECIPES[kind](), lengthMs));
+}
+write('silence', new Int16Array(SAMPLE_RATE));

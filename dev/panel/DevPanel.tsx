@@ -9,13 +9,21 @@ import PanelButton from './PanelButton';
 
 const GPS_BUTTONS = [
   { gps: 'run', label: 'Run' },
+  { gps: 'dawdle', label: 'Dawdle' },
   { gps: 'stop', label: 'Stop' },
+  { gps: 'stopShort', label: 'Stop short' },
   { gps: 'lost', label: 'Lose GPS' },
+] as const;
+
+const SWITCHES = [
+  { name: 'isMuted', label: 'Mute phone' },
+  { name: 'isBatteryLow', label: 'Low battery' },
+  { name: 'isDiskFull', label: 'Fill disk' },
 ] as const;
 
 /** Starts folded to one row on a narrow screen, to leave the room to the app. */
 export default function DevPanel({ world }: { world: World }) {
-  const { gps, clockSpeed, permissions, isDiskFull } = useStore(controls);
+  const { gps, clockSpeed, permissions, ...switches } = useStore(controls);
   const isRunning = useStore(world.running, (app) => app !== null);
   const lines = useStore(reports);
   const [isOpen, setIsOpen] = useState(useWindowDimensions().width > 600);
@@ -51,11 +59,14 @@ export default function DevPanel({ world }: { world: World }) {
                 <PanelButton key={name} label={`Deny ${name}`} isOn={isDenied} onPress={toggle} />
               );
             })}
-            <PanelButton
-              label="Fill disk"
-              isOn={isDiskFull}
-              onPress={() => controls.setState({ isDiskFull: !isDiskFull })}
-            />
+            {SWITCHES.map(({ name, label }) => (
+              <PanelButton
+                key={name}
+                label={label}
+                isOn={switches[name]}
+                onPress={() => controls.setState({ [name]: !switches[name] })}
+              />
+            ))}
             <PanelButton label="Add sample runs" onPress={() => void world.addSampleRuns()} />
             <PanelButton
               label={isRunning ? 'Force-quit' : 'Open app'}

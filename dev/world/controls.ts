@@ -5,14 +5,16 @@ import type { PermissionStatus } from '../../src/types/permissions';
 import { ALL_GRANTED } from '../standIns/standInPermissions';
 
 export interface Controls {
-  gps: 'run' | 'stop' | 'lost';
+  gps: 'run' | 'dawdle' | 'stop' | 'stopShort' | 'lost';
   clockSpeed: number;
   /** How far the stand-in clock is ahead of the real one. */
   aheadMs: number;
-  /** When the runner last stopped or set off, and at which second of the lap's fixes. */
-  lastChange: { at: number; second: number; isStanding: boolean };
+  /** When the runner last changed pace, and how far round the lap. */
+  lastPace: { at: number; metres: number; speedMps: number };
   permissions: PermissionStatus;
   isDiskFull: boolean;
+  isMuted: boolean;
+  isBatteryLow: boolean;
 }
 
 /** What the panel sets. It is kept across reloads, as the world outlives an app. */
@@ -22,7 +24,7 @@ export const controls = createStore(
       gps: 'run',
       clockSpeed: 1,
       aheadMs: 0,
-      lastChange: { at: 0, second: 0, isStanding: false },
+      lastPace: { at: 0, metres: 0, speedMps: 0 },
       permissions: {
         ...ALL_GRANTED,
         location: 'unasked',
@@ -30,6 +32,8 @@ export const controls = createStore(
         notifications: 'unasked',
       },
       isDiskFull: false,
+      isMuted: false,
+      isBatteryLow: false,
     }),
     { name: 'controls', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),

@@ -63,12 +63,19 @@ export function createWorld(sql: SqlConnection) {
         (page) => report('Settings', `would open the ${page} page; use the buttons above`),
       ),
       sounds: createDevSounds(() => isSkipping),
-      speech: { say: (text) => report('Voice', text) },
-      haptics: { pulse: async (kind) => report('Haptic', kind) },
-      notifications: {
-        ...notifications.device,
-        show: async ({ title }) => report('Notification', title),
+      loudness: {
+        mediaVolume: () => (controls.getState().isMuted ? 0 : 1),
+        isRingerSilenced: () => controls.getState().isMuted,
       },
+      battery: {
+        read: async () => ({
+          percent: controls.getState().isBatteryLow ? 24 : 90,
+          isCharging: false,
+        }),
+      },
+      speech: { say: async (text) => report('Voice', text), stop: async () => {} },
+      haptics: { pulse: async (kind) => report('Haptic', kind) },
+      notifications: notifications.device,
       dialogs: devDialogs,
       toasts,
       phoneInfo,

@@ -1,19 +1,18 @@
-import type { Fix, Format } from '../../src/types/race';
-import { CHAIR, fixAt, onLoop, travel } from '../standIns/course';
+import type { Format, Position } from '../../src/types/race';
+import { CHAIR, onLoop, travel } from '../standIns/course';
 
-/** One yard as a list of fixes, a second apart from t = 0, that starts and ends at the chair. */
-export function lapFixes({ yardDistanceM, intervalSec, courseType }: Format): Fix[] {
+/** One yard's course, which starts and ends at the chair, and the speed at which it is run. */
+export function lapOf({ yardDistanceM, intervalSec, courseType }: Format) {
   // A real course is laid out a little long, since GPS cuts its corners.
-  const courseM = yardDistanceM * 1.01 + 10;
-  const steadyMps = courseM / (0.8 * intervalSec);
-  const speedMps = Math.min(11, yardDistanceM <= 1000 ? 5 : Math.max(2, steadyMps));
+  const lengthM = yardDistanceM * 1.01 + 10;
+  const steadyMps = lengthM / (0.8 * intervalSec);
 
-  return Array.from({ length: Math.ceil(courseM / speedMps) }, (_, second) => {
-    const metres = second * speedMps;
-    const position =
+  return {
+    lengthM,
+    speedMps: Math.min(11, yardDistanceM <= 1000 ? 5 : Math.max(2, steadyMps)),
+    positionAt: (metres: number): Position =>
       courseType === 'loop'
-        ? onLoop(courseM, metres)
-        : travel(CHAIR, 60, Math.min(metres, courseM - metres));
-    return fixAt(second * 1000, position, speedMps);
-  });
+        ? onLoop(lengthM, metres)
+        : travel(CHAIR, 60, Math.min(metres, lengthM - metres)),
+  };
 }

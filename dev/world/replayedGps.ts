@@ -1,30 +1,34 @@
+import { bellAt, bellsRungBy } from '../../src/race/schedule';
 import type { Clock } from '../../src/types/devices';
 import type { EpochMs, Fix, Race } from '../../src/types/race';
 import { CHAIR, fixAt } from '../standIns/course';
 import { controls } from './controls';
-import { lapFixes } from './lap';
+import { lapOf } from './lap';
 
-/** A runner who replays a lap's list of fixes from every bell, whether or not the app is alive. */
+const STOP_SHORT_SHARE = 0.94;
+
+/** A runner who sets off round the lap at every bell, whether or not the app is alive. */
 export function createReplayedGps(clock: Clock, deliver: (fix: Fix) => void) {
-  let course: { race: Race; lap: Fix[] } | null = null;
+  let race: Race | null = null;
 
   function fixNow(now: EpochMs): Fix {
-    const inChair = fixAt(now, CHAIR, 0);
-    if (!course || now < course.race.firstBellAt) return inChair;
+    if (!race || now < race.firstBellAt) return fixAt(now, CHAIR, 0);
 
-    const sinceBellMs =
-      (now - course.race.firstBellAt) % (course.race.formatSnapshot.intervalSec * 1000);
-    const bellAt = now - sinceBellMs;
-    const { gps, lastChange } = controls.getState();
-    const from = lastChange.at >= bellAt ? lastChange : { at: bellAt, second: 0 };
-    const second = from.second + (lastChange.isStanding ? 0 : (now - from.at) / 1000);
-    const isStanding = gps === 'stop';
-    if (isStanding !== lastChange.isStanding) {
-      controls.setState({ lastChange: { at: now, second, isStanding } });
-    }
+    const format = race.formatSnapshot;
+    const lap = lapOf(format);
+    const { gps, lastPace } = controls.getState();
+    const tooSlowMps = (0.7 * format.yardDistanceM) / format.intervalSec;
+    const speedMps = gps === 'stop' ? 0 : gps === 'dawdle' ? tooSlowMps : lap.speedMps;
 
-    const fix = course.lap[second];
-    return fix ? { ...fix, t: now, speedMps: isStanding ? 0 : fix.speedMps } : inChair;
+    const lastBellAt = bellAt(race, bellsRungBy(race, now));
+    const from = lastPace.at >= lastBellAt ? lastPace : { at: lastBellAt, metres: 0, speedMps };
+    const metres = from.metres + (from.speedMps * (now - from.at)) / 1000;
+    const stopsAtM = gps === 'stopShort' ? STOP_SHORT_SHARE * format.yardDistanceM : lap.lengthM;
+    const pace = { at: now, metres, speedMps: metres < stopsAtM ? speedMps : 0 };
+    if (from !== lastPace || pace.speedMps !== lastPace.speedMps)
+      controls.setState({ lastPace: pace });
+
+    return fixAt(now, lap.positionAt(Math.min(metres, lap.lengthM)), pace.speedMps);
   }
 
   function tick(second: EpochMs): void {
@@ -36,10 +40,5 @@ export function createReplayedGps(clock: Clock, deliver: (fix: Fix) => void) {
   const firstSecond = Math.ceil(clock.now() / 1000) * 1000;
   clock.wakeAt(firstSecond, () => tick(firstSecond));
 
-  return {
-    follow(race: Race): void {
-      const lap = course?.race.id === race.id ? course.lap : lapFixes(race.formatSnapshot);
-      course = { race, lap };
-    },
-  };
+  return { follow: (latest: Race) => void (race = latest) };
 }

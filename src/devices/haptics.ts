@@ -3,27 +3,32 @@ import { Vibration } from 'react-native';
 import type { PlayedCueKind } from '../types/cues';
 import type { Haptics } from '../types/devices';
 
-interface Pulse {
-  feedback: NotificationFeedbackType;
-  /** Android waits and buzzes by turns. iOS buzzes for a fixed 400 ms after each number's wait. */
-  vibrationMs?: number[];
-}
+const { Success, Warning, Error: Failure } = NotificationFeedbackType;
 
-const WARNING: Pulse = { feedback: NotificationFeedbackType.Warning };
+/** Android waits and buzzes by turns. iOS buzzes for a fixed 400 ms after each number's wait. */
+const ONCE = [0, 600];
+const TWICE = [0, 450, 450, 450];
+const THREE_TIMES = [0, 450, 450, 450, 450, 450];
+const URGENT = [0, 700, 450, 700, 450, 700];
 
-// Haptics are off in iOS's Low Power Mode and too faint for a pocket on Android, so the cues
-// that decide a race vibrate as well.
-const PULSES: Record<PlayedCueKind, Pulse> = {
-  threeMinutes: WARNING,
-  twoMinutes: WARNING,
-  oneMinute: WARNING,
-  countdown: WARNING,
-  turnaround: WARNING,
-  stoppedShort: WARNING,
-  bell: { feedback: NotificationFeedbackType.Warning, vibrationMs: [0, 700, 450, 700, 450, 700] },
-  finish: { feedback: NotificationFeedbackType.Success, vibrationMs: [0, 450, 450, 450] },
-  missed: { feedback: NotificationFeedbackType.Error, vibrationMs: [0, 1500] },
-};
+// Haptics are off in iOS's background and too faint for a pocket on Android, so every cue
+// vibrates as well.
+const PULSES: Record<PlayedCueKind, { feedback: NotificationFeedbackType; vibrationMs: number[] }> =
+  {
+    threeMinutes: { feedback: Warning, vibrationMs: THREE_TIMES },
+    twoMinutes: { feedback: Warning, vibrationMs: TWICE },
+    oneMinute: { feedback: Warning, vibrationMs: ONCE },
+    countdown: { feedback: Warning, vibrationMs: ONCE },
+    bell: { feedback: Warning, vibrationMs: URGENT },
+    turnaround: { feedback: Warning, vibrationMs: THREE_TIMES },
+    finish: { feedback: Success, vibrationMs: TWICE },
+    missed: { feedback: Failure, vibrationMs: [0, 1500] },
+    notStarted: { feedback: Failure, vibrationMs: URGENT },
+    noGps: { feedback: Failure, vibrationMs: URGENT },
+    behindPace: { feedback: Failure, vibrationMs: URGENT },
+    stoppedShort: { feedback: Failure, vibrationMs: URGENT },
+    gpsBack: { feedback: Success, vibrationMs: ONCE },
+  };
 
 export const haptics: Haptics = {
   async pulse(kind) {
@@ -32,7 +37,7 @@ export const haptics: Haptics = {
       await notificationAsync(feedback);
     } finally {
       // Last, because on Android a haptic cuts a running vibration short.
-      if (vibrationMs) Vibration.vibrate(vibrationMs);
+      Vibration.vibrate(vibrationMs);
     }
   },
 };

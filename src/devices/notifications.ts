@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
+import { loudness } from '../../modules/loudness';
 import { t } from '../i18n';
-import type { BookedCueKind } from '../types/cues';
-import type { Booking, Notice, Notifications } from '../types/devices';
+import { TIMED_CUE_KINDS, type NotifiedCueKind } from '../types/cues';
+import type { Notice, Notifications } from '../types/devices';
 import { CUE_SOUNDS } from '../utils/cueSounds';
-import { createQueue } from '../utils/queue';
 import {
   AlarmType,
   AndroidCategory,
@@ -14,43 +14,44 @@ import {
   type Notification,
 } from './notificationLibrary';
 
-/** An Android channel's sound can never change, so each sound has a channel of its own. */
-type Channel = BookedCueKind | 'notices';
-
 /** Android drops an app's new notifications once dozens are on show, so old cues must leave. */
 const TIMED_CUE_SHOWN_MS = 10 * 60_000;
 
 const MOST_STORE_READS = 50;
 
-function soundOf(channel: Channel): { ios: string; android: string } {
-  if (channel === 'notices') return { ios: 'default', android: 'default' };
-  const { name } = CUE_SOUNDS[channel];
-  return { ios: `${name}.wav`, android: name };
+/** An Android channel can never change, so each sound has one of its own. iOS has no channels. */
+async function channelFor(kind: NotifiedCueKind | undefined): Promise<string> {
+  if (!kind) {
+    const name = t('system.channels.notices');
+    await notifee.createChannel({
+      id: 'notices',
+      name,
+      sound: 'default',
+      importance: AndroidImportance.HIGH,
+    });
+    return 'notices';
+  }
+  const id = `alarm-${kind}`;
+  // Notifee's own channels use the notification stream, which vibrate mode mutes.
+  if (Platform.OS === 'android') {
+    loudness.createAlarmChannel(id, t(`system.channels.${kind}`), CUE_SOUNDS[kind].name);
+  }
+  return id;
 }
 
-/** Does nothing on iOS, or when the channel exists. */
-async function createChannel(channel: Channel): Promise<void> {
-  await notifee.createChannel({
-    id: channel,
-    name: t(`system.channels.${channel}`),
-    sound: soundOf(channel).android,
-    importance: AndroidImportance.HIGH,
-  });
-}
-
-function toNotification({ id, title, body }: Notice, channel: Channel): Notification {
-  const sound = soundOf(channel);
-  const isTimedCue = channel !== 'notices' && channel !== 'trackingStopped';
+async function toNotification({ id, title, body, kind }: Notice): Promise<Notification> {
+  const sound = kind && CUE_SOUNDS[kind].name;
+  const isTimedCue = TIMED_CUE_KINDS.some((timedKind) => timedKind === kind);
   return {
     id,
     title,
     body,
     // A Focus hides ordinary notifications.
-    ios: { sound: sound.ios, interruptionLevel: 'timeSensitive' },
+    ios: { sound: sound ? `${sound}.wav` : 'default', interruptionLevel: 'timeSensitive' },
     android: {
-      channelId: channel,
+      channelId: await channelFor(kind),
       // Android 7 has no channels, and takes these two from the notification.
-      sound: sound.android,
+      sound: sound ?? 'default',
       importance: AndroidImportance.HIGH,
       category: AndroidCategory.ALARM,
       visibility: AndroidVisibility.PUBLIC,
@@ -73,36 +74,34 @@ async function waitForStore(hasCaughtUp: (storedIds: string[]) => boolean): Prom
   }
 }
 
-async function book(booking: Booking): Promise<void> {
-  await createChannel(booking.kind);
-  await notifee.createTriggerNotification(toNotification(booking, booking.kind), {
-    type: TriggerType.TIMESTAMP,
-    timestamp: booking.at,
-    // The only kind of alarm that Android neither delays nor rations while the phone dozes.
-    alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
-  });
-  await waitForStore((storedIds) => storedIds.includes(booking.id));
-}
-
-async function cancel(ids: string[]): Promise<void> {
-  await notifee.cancelTriggerNotifications(ids);
-  await waitForStore((storedIds) => !storedIds.some((id) => ids.includes(id)));
-}
-
-const inOrder = createQueue();
-
 export const notifications: Notifications = {
   firesByLocalTime: Platform.OS === 'ios',
 
-  book: (booking) => inOrder(() => book(booking)),
+  async book(booking) {
+    await notifee.createTriggerNotification(await toNotification(booking), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: booking.at,
+      // The only kind of alarm that Android neither delays nor rations while the phone dozes.
+      alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
+    });
+    await waitForStore((storedIds) => storedIds.includes(booking.id));
+  },
 
-  cancel: (id) => inOrder(() => cancel([id])),
+  async cancel(id) {
+    await notifee.cancelTriggerNotifications([id]);
+    await waitForStore((storedIds) => !storedIds.includes(id));
+  },
 
-  // By id, because notifee's own cancel-all empties Android's store later, new bookings included.
-  cancelAll: () => inOrder(async () => cancel(await notifee.getTriggerNotificationIds())),
+  pendingIds: () => notifee.getTriggerNotificationIds(),
 
   async show(notice) {
-    await createChannel('notices');
-    await notifee.displayNotification(toNotification(notice, 'notices'));
+    await notifee.displayNotification(await toNotification(notice));
+  },
+
+  dismiss: (ids) => notifee.cancelDisplayedNotifications(ids),
+
+  async shownIds() {
+    const shown = await notifee.getDisplayedNotifications();
+    return shown.flatMap(({ notification }) => notification.id ?? []);
   },
 };

@@ -1,6 +1,8 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Platform } from 'react-native';
+import { loudness } from '../../modules/loudness';
 import type { Devices } from '../types/devices';
+import { battery } from './battery';
 import { clock } from './clock';
 import { openDatabase } from './database';
 import { dialogs } from './dialogs';
@@ -36,6 +38,11 @@ export function createPhoneDevices(): Devices {
     location,
     permissions,
     sounds,
+    loudness: {
+      mediaVolume: () => loudness.mediaVolume(),
+      isRingerSilenced: () => Platform.OS === 'android' && loudness.isRingerSilenced(),
+    },
+    battery,
     speech,
     haptics,
     notifications,

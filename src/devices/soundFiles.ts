@@ -1,6 +1,9 @@
+import behindPace from '../../assets/sounds/behind_pace.wav';
 import cowbell from '../../assets/sounds/cowbell.wav';
 import finish from '../../assets/sounds/finish.wav';
+import gpsBack from '../../assets/sounds/gps_back.wav';
 import missed from '../../assets/sounds/missed.wav';
+import noGps from '../../assets/sounds/no_gps.wav';
 import oneWhistle from '../../assets/sounds/one_whistle.wav';
 import pips from '../../assets/sounds/pips.wav';
 import stoppedShort from '../../assets/sounds/stopped_short.wav';
@@ -18,6 +21,10 @@ export const SOUND_FILES: Record<PlayedCueKind, number> = {
   bell: cowbell,
   turnaround,
   finish,
+  notStarted: cowbell,
+  noGps,
+  gpsBack,
+  behindPace,
   stoppedShort,
   missed,
 };

@@ -1,83 +1,85 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type InterruptionMode,
+} from 'expo-audio';
 import { Platform } from 'react-native';
-import type { PlayedCueKind } from '../types/cues';
-import type { Sounds } from '../types/devices';
+import silenceFile from '../../assets/sounds/silence.wav';
+import type { Sound, Sounds } from '../types/devices';
 import { SOUND_FILES } from './soundFiles';
 
-interface UnconfirmedPlay {
-  confirm: () => void;
-  fail: (error: Error) => void;
-}
+let modeChange: Promise<void> = Promise.resolve();
 
-const KINDS = Object.keys(SOUND_FILES) as PlayedCueKind[];
+/** Android's speech ducks nothing by itself, and iOS's needs an open session, so this plays under it. */
+let silence: Sound | null = null;
 
-const players = new Map<PlayedCueKind, AudioPlayer>();
-const unconfirmedPlays = new Map<PlayedCueKind, UnconfirmedPlay>();
-let audioModeIsSet = false;
-
-async function setAudioMode(): Promise<void> {
+function setMode(interruptionMode: InterruptionMode): Promise<void> {
   // A field left out goes back to its native default, which on iOS obeys the mute switch.
-  await setAudioModeAsync({
+  modeChange = setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    // iOS starts a session in the background only if it mixes with other audio.
-    interruptionMode: 'duckOthers',
+    interruptionMode,
   });
-  audioModeIsSet = true;
+  return modeChange;
 }
 
-function loadPlayer(kind: PlayedCueKind): AudioPlayer {
-  const player = createAudioPlayer(SOUND_FILES[kind]);
+function load(file: number, { loop }: { loop: boolean }): Sound {
+  // Otherwise iOS's session closes 100 ms after the sound, under the words that follow it.
+  const player = createAudioPlayer(file, { keepAudioSessionActive: true });
+  let isReleased = false;
+  let answer: { confirm: () => void; fail: (error: Error) => void } | undefined;
+
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
-    if (status.error) {
-      unconfirmedPlays.get(kind)?.fail(new Error(status.error));
-      // A player that has failed never plays again, so the next cue loads a new one.
-      players.delete(kind);
-      subscription.remove();
-      player.remove();
-      return;
-    }
+    if (status.error) answer?.fail(new Error(status.error));
     // While it buffers, Android reports the wish to play as "playing".
-    if (status.playing && !status.isBuffering) unconfirmedPlays.get(kind)?.confirm();
+    else if (status.playing && !status.isBuffering) answer?.confirm();
   });
-  players.set(kind, player);
-  return player;
-}
 
-function playerFor(kind: PlayedCueKind): AudioPlayer {
-  return players.get(kind) ?? loadPlayer(kind);
-}
+  async function start(volume: number): Promise<void> {
+    // Without the mode, a muted iPhone would confirm a cue that nobody heard.
+    await modeChange;
+    if (isReleased) throw new Error('The sound has been released.');
+    player.loop = loop;
+    player.volume = volume;
+    player.play();
+  }
 
-async function playFromStart(kind: PlayedCueKind, volume: number): Promise<void> {
-  const player = playerFor(kind);
-  // Before the seek: on Android a finished player starts again as soon as it is rewound.
-  player.volume = volume;
-  // Without the mode a muted iPhone would confirm a cue that nobody heard.
-  if (!audioModeIsSet) await setAudioMode();
-  await player.seekTo(0);
-  player.play();
+  return {
+    play: (volume) =>
+      new Promise((confirm, fail) => {
+        answer = { confirm, fail };
+        start(volume).catch(fail);
+      }),
+    release() {
+      isReleased = true;
+      answer?.fail(new Error('Playback never started.'));
+      subscription.remove();
+      // On Android only the pause gives music its volume back, and only the release frees anything.
+      player.pause();
+      player.remove();
+      player.release();
+    },
+  };
 }
 
 export const sounds: Sounds = {
   needsForegroundStart: Platform.OS === 'android',
 
-  async prepare() {
-    await setAudioMode();
-    KINDS.forEach(playerFor);
+  load: (kind) => load(SOUND_FILES[kind], { loop: false }),
+
+  async duckMusic() {
+    const ducking = setMode('duckOthers');
+    silence = load(silenceFile, { loop: true });
+    await Promise.all([ducking, silence.play(1)]);
   },
 
-  play: (kind, volume) =>
-    new Promise((confirm, fail) => {
-      unconfirmedPlays.set(kind, { confirm, fail });
-      playFromStart(kind, volume).catch(fail);
-    }),
-
-  stop(kind) {
-    unconfirmedPlays.get(kind)?.fail(new Error('Playback never started.'));
-    unconfirmedPlays.delete(kind);
-    const player = players.get(kind);
-    // Muted, not paused. After a call Android resumes even a player that we have paused, and on
-    // iOS a pause closes the audio session 100 ms later, when the next cue may be starting.
-    if (player) player.volume = 0;
+  async restoreMusic() {
+    silence?.release();
+    silence = null;
+    // On Android, switching audio off would block every later sound.
+    if (Platform.OS !== 'ios') return;
+    // The end of a phone call reopens the session, so it must be left in a mode that does not duck.
+    await Promise.all([setIsAudioActiveAsync(false), setMode('mixWithOthers')]);
   },
 };

@@ -53,7 +53,7 @@ function applyRunningFix(step: Step, yard: Yard, fix: Fix): void {
   if (credited?.status === 'done') {
     step.live = { ...step.live, restFix: fix };
     step.doneYards.push(credited);
-    step.cues.push({ kind: 'finish' });
+    step.cues.push({ kind: 'finish', yard: credited });
   } else if (credited?.turnaroundPrompted && !yard.turnaroundPrompted) {
     step.cues.push({ kind: 'turnaround' });
   }

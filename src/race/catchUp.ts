@@ -1,12 +1,13 @@
 import type { EpochMs, Fix } from '../types/race';
+import { addAlertCues, nextAlertCheckAt } from './alertCues';
 import { applyFixes } from './applyFixes';
-import { isTimed, nextStoppedShortCueAt, nextTimedCueAt, timedCueToPlay } from './cues';
-import { activeYard, hasEnded, type LiveRace } from './liveRace';
+import { isAlertCue, isTimed, nextTimedCueAt, timedCueToPlay } from './cues';
+import { activeYard, hasEnded, metresCovered, type LiveRace } from './liveRace';
 import { stepTo, type Step } from './step';
 import { VERDICT_WAIT_MS } from './verdict';
 
 /** With no fixes the race is still looked at this often, which notices a lost permission. */
-const LONGEST_SLEEP_MS = 30_000;
+const LONGEST_SLEEP_MS = 10_000;
 
 /** What is true now, given any fixes that have just arrived. Safe to repeat. */
 export function catchUp(live: LiveRace, fixes: Fix[], now: EpochMs): Step {
@@ -15,18 +16,19 @@ export function catchUp(live: LiveRace, fixes: Fix[], now: EpochMs): Step {
 
   applyFixes(step, fixes, now);
   if (hasEnded(step.live.race)) step.cues.push({ kind: 'missed' });
+  noteTurnaround(step);
   addTimedCue(step, now);
-  addStoppedShortCue(step, now);
+  addAlertCues(step, now);
   return step;
 }
 
 /**
  * The catch-up of a launch. Timed cues that passed while the app was dead have rung as
- * notifications, so none is played. Other cues play only if fixes came with the launch.
+ * notifications, so none is played. Nor is a miss, unless fixes came with the launch to decide it.
  */
 export function resume(live: LiveRace, fixes: Fix[], now: EpochMs): Step {
-  const step = catchUp(live, fixes, now);
-  const cues = fixes.length > 0 ? step.cues.filter((cue) => !isTimed(cue)) : [];
+  const step = catchUp({ ...live, launchedAt: now }, fixes, now);
+  const cues = step.cues.filter((cue) => (fixes.length > 0 ? !isTimed(cue) : isAlertCue(cue)));
   return { ...step, cues };
 }
 
@@ -35,7 +37,7 @@ export function nextCatchUpAt(live: LiveRace, now: EpochMs): EpochMs {
   const verdictAt = (activeYard(live)?.cutoffAt ?? Infinity) + VERDICT_WAIT_MS;
   return Math.min(
     nextTimedCueAt(live),
-    nextStoppedShortCueAt(live),
+    nextAlertCheckAt(live, now),
     verdictAt,
     now + LONGEST_SLEEP_MS,
   );
@@ -49,8 +51,7 @@ function addTimedCue(step: Step, now: EpochMs): void {
   step.live = { ...step.live, cuedUntil: now };
 }
 
-function addStoppedShortCue(step: Step, now: EpochMs): void {
-  if (now < nextStoppedShortCueAt(step.live)) return;
-  step.cues.push({ kind: 'stoppedShort' });
-  step.live = { ...step.live, lastStoppedShortCueAt: now };
+function noteTurnaround(step: Step): void {
+  if (!step.cues.some(({ kind }) => kind === 'turnaround')) return;
+  step.live = { ...step.live, turnaroundAtM: metresCovered(step.live) };
 }

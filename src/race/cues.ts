@@ -1,21 +1,33 @@
-import type { PlayedCueKind, TimedCueKind } from '../types/cues';
-import type { EpochMs } from '../types/race';
-import { stoppedShortAt } from './distance/stoppedShort';
-import { activeYard, type LiveRace } from './liveRace';
-import { isCheckingFinish } from './phase';
+import { ALERT_CUE_KINDS, type AlertCueKind, type PlayedCueKind } from '../types/cues';
+import type { EpochMs, Yard } from '../types/race';
+import { CUE_SOUNDS } from '../utils/cueSounds';
+import type { LiveRace } from './liveRace';
 import { lastTimedCueBy, timedCuesAfter, type TimedCue } from './schedule';
 
 const LATEST_PLAY_MS = 1000;
-const STOPPED_SHORT_REPEAT_MS = 30_000;
 
-export type Cue = TimedCue | { kind: Exclude<PlayedCueKind, TimedCueKind> };
+type AlertCue = { kind: AlertCueKind };
+
+export type Cue =
+  | TimedCue
+  | AlertCue
+  | { kind: 'finish'; yard: Yard }
+  | { kind: 'turnaround' | 'missed' | 'gpsBack' };
 
 export function isTimed(cue: Cue): cue is TimedCue {
   return 'at' in cue;
 }
 
-export function nextTimedCueAt({ race, cuedUntil }: LiveRace): EpochMs {
-  return timedCuesAfter(race, cuedUntil)[0]?.at ?? Infinity;
+export function isAlertCue(cue: Cue): cue is AlertCue {
+  return ALERT_CUE_KINDS.some((kind) => kind === cue.kind);
+}
+
+export function nextTimedCue({ race, cuedUntil }: LiveRace): TimedCue | undefined {
+  return timedCuesAfter(race, cuedUntil)[0];
+}
+
+export function nextTimedCueAt(live: LiveRace): EpochMs {
+  return nextTimedCue(live)?.at ?? Infinity;
 }
 
 /** The timed cue to play now, if any. An older one has been rung by its notification. */
@@ -25,19 +37,12 @@ export function timedCueToPlay({ race, cuedUntil }: LiveRace, now: EpochMs): Tim
   return now - cue.at <= LATEST_PLAY_MS ? cue : null;
 }
 
-/** When to say "Not finished" next, if the runner makes no progress until then. */
-export function nextStoppedShortCueAt(live: LiveRace): EpochMs {
-  const firstAt = stoppedShortSince(live);
-  const lastAt = live.lastStoppedShortCueAt ?? -Infinity;
-  return lastAt >= firstAt ? lastAt + STOPPED_SHORT_REPEAT_MS : firstAt;
-}
-
-/** Whether the runner has heard "Not finished" and has not moved on since. */
-export function isStoppedShort(live: LiveRace): boolean {
-  return (live.lastStoppedShortCueAt ?? -Infinity) >= stoppedShortSince(live);
-}
-
-function stoppedShortSince(live: LiveRace): EpochMs {
-  if (!activeYard(live) || isCheckingFinish(live)) return Infinity;
-  return stoppedShortAt(live.odometer, live.race.formatSnapshot.yardDistanceM) ?? Infinity;
+/** The first instant, from a given one, at which a whole sound fits between the timed cues. */
+export function firstGapFor(kind: PlayedCueKind, live: LiveRace | null, from: EpochMs): EpochMs {
+  let startAt = from;
+  for (const timed of live ? timedCuesAfter(live.race, live.cuedUntil) : []) {
+    if (startAt + CUE_SOUNDS[kind].lengthMs <= timed.at) break;
+    startAt = Math.max(startAt, timed.at + CUE_SOUNDS[timed.kind].lengthMs);
+  }
+  return startAt;
 }

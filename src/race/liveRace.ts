@@ -1,6 +1,15 @@
 import type { EpochMs, Fix, Format, Race, Run, Yard } from '../types/race';
 import { MINUTE_MS } from '../utils/time';
+import type { Alert } from './alerts';
 import { ODOMETER_AT_BELL, type Odometer } from './distance/odometer';
+
+export interface AlertMemory {
+  current: { name: Alert; since: EpochMs } | null;
+  /** When each was last told in this yard. */
+  toldAt: Partial<Record<Alert, EpochMs>>;
+}
+
+export const NO_ALERTS: AlertMemory = { current: null, toldAt: {} };
 
 /** What a race under way remembers beyond its records. It is stored, so a resume is exact. */
 export interface RaceMemory {
@@ -11,7 +20,11 @@ export interface RaceMemory {
   lastUsableFixAt: EpochMs | null;
   /** Timed cues up to this instant are over, even if the clock steps back. */
   cuedUntil: EpochMs;
-  lastStoppedShortCueAt: EpochMs | null;
+  /** When the present process created or resumed the race. */
+  launchedAt: EpochMs;
+  alerts: AlertMemory;
+  /** How far into its yard the latest "Turn around" was said. */
+  turnaroundAtM: number;
 }
 
 export interface LiveRace extends RaceMemory {
@@ -46,7 +59,9 @@ export function createLiveRace(
     restFix: null,
     lastUsableFixAt: null,
     cuedUntil: now,
-    lastStoppedShortCueAt: null,
+    launchedAt: now,
+    alerts: NO_ALERTS,
+    turnaroundAtM: 0,
   };
 }
 
@@ -84,4 +99,9 @@ export function metresCovered({ yard }: LiveRace): number {
 
 export function metresToGo(live: LiveRace): number {
   return live.race.formatSnapshot.yardDistanceM - metresCovered(live);
+}
+
+/** From its bell to its finish. Null unless the yard is done. */
+export function finishTimeMs({ startAt, finishedAt }: Yard): number | null {
+  return finishedAt === null ? null : finishedAt - startAt;
 }

@@ -1,15 +1,14 @@
-import type { EpochMs, Format } from '../types/race';
-import { speedMps } from './distance/pace';
+import type { Format } from '../types/race';
+import { movingSpeedMps } from './distance/pace';
 import { activeYard, metresToGo, type LiveRace } from './liveRace';
 
-/** The rest that the current pace earns. Negative if it misses the cutoff; null with no pace. */
-export function expectedRestMs(live: LiveRace, now: EpochMs): number | null {
+/** The rest that the yard's average speed while moving earns. Negative if it misses the cutoff. */
+export function expectedRestMs(live: LiveRace): number | null {
   const yard = activeYard(live);
-  const currentMps = speedMps(live.odometer, now);
-  if (!yard || currentMps === null) return null;
-  // From the last fix, as the distance is. From now, it would flicker between fixes.
-  const measuredAt = live.lastUsableFixAt ?? now;
-  return yard.cutoffAt - measuredAt - (metresToGo(live) / currentMps) * 1000;
+  const speedMps = movingSpeedMps(live.odometer);
+  if (!yard || speedMps === null || live.lastUsableFixAt === null) return null;
+  // From the last fix, as the distance is. From now, late fixes would look like lost time.
+  return yard.cutoffAt - live.lastUsableFixAt - (metresToGo(live) / speedMps) * 1000;
 }
 
 export function slowestSpeedMps(format: Pick<Format, 'yardDistanceM' | 'intervalSec'>): number {

@@ -6,8 +6,11 @@ import type { Fix } from '../types/race';
 import type { Settings } from '../types/settings';
 import { createAnalyticsService } from './analytics/analyticsService';
 import { createCompanionService } from './companions/companionService';
+import { createAlertNoticeService } from './cues/alertNoticeService';
 import { createBackupBellService } from './cues/backupBellService';
 import { createCueService } from './cues/cueService';
+import { createNoticeService } from './cues/noticeService';
+import { createPhoneStateService } from './cues/phoneStateService';
 import { createLaunchService } from './launchService';
 import { createLostLocationService } from './race/lostLocationService';
 import { createRaceService } from './race/raceService';
@@ -42,17 +45,22 @@ export function createServices(devices: Devices) {
   const exporter = createExportService(devices, stores, storage, analytics);
   const health = createHealthService(devices, stores, storage);
   const eraser = createEraseService(devices, stores, storage);
-  const companions = createCompanionService(devices, stores);
 
+  const notices = createNoticeService(devices);
+  const companions = createCompanionService(devices, stores, notices);
+  const phoneState = createPhoneStateService(devices, stores);
   const tracking = createTrackingService(devices, stores, onTrackingChanged);
   const backupBells = createBackupBellService(devices, stores);
-  const cues = createCueService(devices, stores, backupBells);
-  const lostLocation = createLostLocationService(devices, stores, { permissions, cues });
+  const alertNotices = createAlertNoticeService(devices, stores, notices);
+  const cues = createCueService(devices, stores, { backupBells, alertNotices, phoneState });
+  const lostLocation = createLostLocationService(devices, stores, { permissions, cues, notices });
   const events = createRaceEvents({
     tracking,
     lostLocation,
     cues,
     backupBells,
+    alertNotices,
+    phoneState,
     companions,
     history,
     analytics,
@@ -87,11 +95,13 @@ export function createServices(devices: Devices) {
     race.catchUp();
     tracking.restart();
     backupBells.bookAgain();
+    backupBells.dismissRung();
     void lostLocation.check();
   }
 
   function onTrackingChanged(): void {
     backupBells.update();
+    backupBells.dismissRung();
     void lostLocation.check();
   }
 

@@ -1,10 +1,13 @@
+import { isTimed } from '../race/cues';
 import type { Step } from '../race/step';
 import type { Fix, Race, Run } from '../types/race';
 import type { AnalyticsService } from './analytics/analyticsService';
 import { attempt } from './attempt';
 import type { CompanionService } from './companions/companionService';
+import type { AlertNoticeService } from './cues/alertNoticeService';
 import type { BackupBellService } from './cues/backupBellService';
 import type { CueService } from './cues/cueService';
+import type { PhoneStateService } from './cues/phoneStateService';
 import type { LostLocationService } from './race/lostLocationService';
 import type { TrackingService } from './race/trackingService';
 import type { HistoryService } from './runs/historyService';
@@ -16,21 +19,32 @@ interface Followers {
   lostLocation: LostLocationService;
   cues: CueService;
   backupBells: BackupBellService;
+  alertNotices: AlertNoticeService;
+  phoneState: PhoneStateService;
   companions: CompanionService;
   history: HistoryService;
   analytics: AnalyticsService;
 }
 
 /** Everything that follows from a race. The race store is up to date before each event. */
-export function createRaceEvents(followers: Followers) {
-  const { tracking, lostLocation, cues, backupBells, companions, history, analytics } = followers;
-
+export function createRaceEvents({
+  tracking,
+  lostLocation,
+  cues,
+  backupBells,
+  alertNotices,
+  phoneState,
+  companions,
+  history,
+  analytics,
+}: Followers) {
   return {
     started: (race: Race) =>
       inTurn(
         () => tracking.start(),
-        () => cues.prepare(),
+        () => cues.prepareNext(),
         () => backupBells.update(),
+        () => phoneState.readIfDue(),
         () => companions.update(),
         () => analytics.trackStart(race),
       ),
@@ -40,15 +54,18 @@ export function createRaceEvents(followers: Followers) {
       inTurn(
         () => fixesThatWokeTheApp.length > 0 && tracking.noteFixes(),
         () => tracking.restart(),
-        () => cues.prepare(),
       ),
 
     /** After every catch-up, whether or not anything has changed. */
     advanced: (step: Step) =>
       inTurn(
         () => cues.play(step.cues),
+        () => cues.prepareNext(),
         () => backupBells.update(),
+        () => step.cues.some(isTimed) && backupBells.dismissRung(),
+        () => alertNotices.dismissEnded(),
         () => lostLocation.checkIfDue(),
+        () => phoneState.readIfDue(),
         () => companions.tapForVerdict(step),
         () => companions.update(),
       ),
@@ -71,6 +88,7 @@ export function createRaceEvents(followers: Followers) {
     firstBellMoved: () =>
       inTurn(
         () => cues.hush(),
+        () => cues.prepareNext(),
         () => backupBells.update(),
         () => companions.update(),
       ),
@@ -83,6 +101,8 @@ export function createRaceEvents(followers: Followers) {
       inTurn(
         () => tracking.stop(),
         () => backupBells.clear(),
+        () => alertNotices.dismissEnded(),
+        () => lostLocation.forget(),
         () => companions.update(),
       ),
   };

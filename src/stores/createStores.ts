@@ -4,6 +4,7 @@ import { createFormatStore } from './formatStore';
 import { createHistoryStore } from './historyStore';
 import { createLaunchStore } from './launchStore';
 import { createPermissionStore } from './permissionStore';
+import { createPhoneStore } from './phoneStore';
 import { createRaceStore } from './raceStore';
 import { createSaveStore } from './saveStore';
 import { createSettingsStore } from './settingsStore';
@@ -20,6 +21,7 @@ export function createStores({ lifecycle, phoneInfo }: Devices) {
     race: createRaceStore(),
     tracking: createTrackingStore(),
     permissions: createPermissionStore(),
+    phone: createPhoneStore(),
     saves: createSaveStore(),
     history: createHistoryStore(),
     transfers: createTransferStore(),

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Uploader } from './analytics';
 import type { CompanionDevices } from './companions';
-import type { BookedCueKind, PlayedCueKind } from './cues';
+import type { NotifiedCueKind, PlayedCueKind } from './cues';
 import type { RouteProps } from './map';
 import type { PermissionStatus, SettingsPage } from './permissions';
 import type { EpochMs, Fix } from './race';
@@ -52,19 +52,39 @@ export interface Permissions {
   openSettings: (page: SettingsPage) => Promise<void>;
 }
 
+/** One playing of one sound. */
+export interface Sound {
+  /** Resolves once playback is confirmed. Rejects if it fails, or is released before it starts. */
+  play: (volume: number) => Promise<void>;
+  /** Silences it for good, also if a phone call has paused it, and frees its player. */
+  release: () => void;
+}
+
 export interface Sounds {
   /** True on Android, which may silently mute a process that did not start tracking itself. */
   needsForegroundStart: boolean;
-  /** Loads every sound ahead of its cue. Safe to repeat. */
-  prepare: () => Promise<void>;
-  /** Resolves once playback is confirmed. Rejects if it fails, or is stopped before it starts. */
-  play: (kind: PlayedCueKind, volume: number) => Promise<void>;
-  /** Silences a cue for good, also one that a phone call has paused. Safe after it has ended. */
-  stop: (kind: PlayedCueKind) => void;
+  load: (kind: PlayedCueKind) => Sound;
+  /** Comes before any sound or speech, and keeps other audio low until `restoreMusic`. */
+  duckMusic: () => Promise<void>;
+  restoreMusic: () => Promise<void>;
+}
+
+export interface Loudness {
+  /** From 0 to 1. On iOS it is sure to be current only while a sound plays. */
+  mediaVolume: () => number;
+  /** Always false on iOS, which does not tell. */
+  isRingerSilenced: () => boolean;
+}
+
+export interface Battery {
+  /** The percentage is null when the phone does not know it. */
+  read: () => Promise<{ percent: number | null; isCharging: boolean }>;
 }
 
 export interface Speech {
-  say: (text: string, volume: number) => void;
+  /** Settles when the words have ended or failed. */
+  say: (text: string, volume: number) => Promise<void>;
+  stop: () => Promise<void>;
 }
 
 export interface Haptics {
@@ -75,24 +95,28 @@ export interface Notice {
   id: string;
   title: string;
   body: string;
+  /** The cue whose sound it rings. With none, it has the system's own. */
+  kind?: NotifiedCueKind;
 }
 
-export interface Booking extends Notice {
-  kind: BookedCueKind;
+export interface Booking extends Required<Notice> {
   /** A whole second. */
   at: EpochMs;
 }
 
+/** Two calls about one id can overtake each other, so the first should be awaited. */
 export interface Notifications {
   /** True on iOS, whose triggers hold a local time with no zone. */
   firesByLocalTime: boolean;
-  /** Replaces the pending booking with the same id. Calls take effect in the order made. */
+  /** Replaces the pending booking with the same id. */
   book: (booking: Booking) => Promise<void>;
   /** Cancels a pending booking. One that has rung stays on the screen. */
   cancel: (id: string) => Promise<void>;
-  cancelAll: () => Promise<void>;
-  /** Shows a notice now, with the system's own sound. */
+  pendingIds: () => Promise<string[]>;
   show: (notice: Notice) => Promise<void>;
+  /** Takes notifications off the screen. Pending bookings stay. */
+  dismiss: (ids: string[]) => Promise<void>;
+  shownIds: () => Promise<string[]>;
 }
 
 export interface AppLifecycle {
@@ -132,6 +156,8 @@ export interface Devices extends CompanionDevices {
   location: LocationSource;
   permissions: Permissions;
   sounds: Sounds;
+  loudness: Loudness;
+  battery: Battery;
   speech: Speech;
   haptics: Haptics;
   notifications: Notifications;

@@ -1,3 +1,4 @@
+import { TIMED_CUE_KINDS } from '../../src/types/cues';
 import { createFakePhone } from '../fakes/fakePhone';
 import { openNodeSqlite } from '../fakes/nodeSqlite';
 import { createNodeClock, settle } from '../fakes/nodeClock';
@@ -72,6 +73,15 @@ export async function launchPhone({ firstBellAt = FIRST_BELL_AT, ...phoneOptions
         .filter((cue) => cue.at >= at(time))
         .map((cue) => `${timeOf(cue.at - firstBellAt)} ${cue.kind} by ${cue.by}`),
     heard: (kind) => race.heardSince('-4:00').filter((line) => line.includes(` ${kind} `)),
+    /** The times at which the app itself played a cue. */
+    playedAt: (kind) =>
+      race
+        .heard(kind)
+        .filter((line) => line.endsWith('audio'))
+        .map((line) => line.split(' ')[0]),
+    timedCuesSince: (time) =>
+      race.heardSince(time).filter((line) => TIMED_CUE_KINDS.includes(line.split(' ')[1])),
+    noticeIds: () => phone.notifications.onScreen().map(({ id }) => id),
     spoken: () => phone.log.spoken.map(({ text }) => text),
     rows: (table) => phone.sql.getAllAsync(`SELECT * FROM ${table}`, []),
   };

@@ -10,12 +10,18 @@ interface Pending {
 export function createFakeNotifications(
   clock: Clock,
   firesByLocalTime: boolean,
-  ring: (booking: Booking) => void,
+  ring: (notice: Notice) => void,
 ) {
   const pending = new Map<string, Pending>();
   const bookedIds = new Set<string>();
   const cancelledIds = new Set<string>();
   const shown: Notice[] = [];
+  const onScreen = new Map<string, Notice>();
+
+  function display(notice: Notice): void {
+    onScreen.set(notice.id, notice);
+    ring(notice);
+  }
 
   function remove(id: string): void {
     pending.get(id)?.cancel();
@@ -33,7 +39,7 @@ export function createFakeNotifications(
     const at = firesByLocalTime ? firstInstantShowing(localTime) : booking.at;
     const cancel = clock.wakeAt(at, () => {
       pending.delete(booking.id);
-      ring(booking);
+      display(booking);
     });
     pending.set(booking.id, { booking, localTime, cancel });
   }
@@ -49,8 +55,13 @@ export function createFakeNotifications(
       cancelledIds.add(id);
       remove(id);
     },
-    cancelAll: async () => [...pending.keys()].forEach(remove),
-    show: async (notice) => void shown.push(notice),
+    pendingIds: async () => [...pending.keys()],
+    async show(notice) {
+      shown.push(notice);
+      display(notice);
+    },
+    dismiss: async (ids) => ids.forEach((id) => onScreen.delete(id)),
+    shownIds: async () => [...onScreen.keys()],
   };
 
   return {
@@ -58,6 +69,9 @@ export function createFakeNotifications(
     bookedIds,
     cancelledIds,
     shown,
+    onScreen: () => [...onScreen.values()],
+    /** As a force stop does on Android. */
+    dropPending: () => [...pending.keys()].forEach(remove),
     pending: () => [...pending.values()].map(({ booking }) => booking),
     followZoneChange() {
       for (const { booking, localTime } of [...pending.values()]) schedule(booking, localTime);

@@ -9,6 +9,7 @@ import type { Clock, Devices, SqlConnection } from '../../src/types/devices';
 import type { SettingsPage } from '../../src/types/permissions';
 import type { EpochMs, Fix } from '../../src/types/race';
 import type { Unit } from '../../src/types/settings';
+import { createFakeAudio } from './fakeAudio';
 import { createFakeCompanions } from './fakeCompanions';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeProcess, type FakeProcess } from './fakeProcess';
@@ -49,7 +50,12 @@ export function createFakePhone(options: PhoneOptions) {
   const clock: Clock = { ...options.clock, utcOffsetMs: (at) => utcOffsetMs(at) };
   let process: FakeProcess | undefined;
 
-  const state = { permissions: { ...ALL_GRANTED }, isTracking: false, confirms: true };
+  const state = {
+    permissions: { ...ALL_GRANTED },
+    isTracking: false,
+    confirms: true,
+    battery: { percent: 100, isCharging: false },
+  };
   const log = {
     heard: [] as HeardCue[],
     spoken: [] as { at: EpochMs; text: string }[],
@@ -62,9 +68,14 @@ export function createFakePhone(options: PhoneOptions) {
   };
   const hear = (kind: CueKind, by: HeardCue['by']) =>
     void log.heard.push({ at: clock.now(), kind, by });
-  const notifications = createFakeNotifications(clock, platform === 'ios', ({ kind }) =>
-    hear(kind, 'notification'),
-  );
+  const notifications = createFakeNotifications(clock, platform === 'ios', ({ kind }) => {
+    if (kind) hear(kind, 'notification');
+  });
+  const audio = createFakeAudio({
+    needsForegroundStart: platform === 'android',
+    onSound: (kind) => hear(kind, 'audio'),
+    onWords: (text) => log.spoken.push({ at: clock.now(), text }),
+  });
   const companions = createFakeCompanions({ hasHealth: platform === 'ios' });
   const files = createMemoryFiles();
 
@@ -82,13 +93,8 @@ export function createFakePhone(options: PhoneOptions) {
         { get: () => state.permissions, set: (status) => (state.permissions = status) },
         (page) => log.settingsPages.push(page),
       ),
-      sounds: {
-        needsForegroundStart: platform === 'android',
-        prepare: async () => {},
-        play: async (kind) => hear(kind, 'audio'),
-        stop() {},
-      },
-      speech: { say: (text) => void log.spoken.push({ at: clock.now(), text }) },
+      ...audio.devices,
+      battery: { read: async () => state.battery },
       haptics: { pulse: async (kind) => void log.felt.push(kind) },
       notifications: notifications.device,
       toasts: { show: (_tone, message) => void log.toasts.push(message) },
@@ -120,6 +126,7 @@ export function createFakePhone(options: PhoneOptions) {
   return {
     state,
     log,
+    audio: audio.state,
     notifications,
     companions,
     files,

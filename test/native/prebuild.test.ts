@@ -3,11 +3,11 @@ import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { version } from '../../package.json';
-import { BOOKED_CUE_KINDS } from '../../src/types/cues';
+import { NOTIFIED_CUE_KINDS } from '../../src/types/cues';
 import { CUE_SOUNDS } from '../../src/utils/cueSounds';
 import { copyProjectTo, makeTemporaryFolder, runExpo } from './expoProject';
 
-const BOOKED_SOUNDS = BOOKED_CUE_KINDS.map((kind) => CUE_SOUNDS[kind].name);
+const BOOKED_SOUNDS = NOTIFIED_CUE_KINDS.map((kind) => CUE_SOUNDS[kind].name);
 
 const project = makeTemporaryFolder();
 const read = (path) => readFileSync(join(project, path), 'utf8');

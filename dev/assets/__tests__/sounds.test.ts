@@ -24,10 +24,10 @@ function readBursts(name) {
   return bursts;
 }
 
-test('the folder holds a sound for each cue and no other', () => {
+test('the folder holds a sound for each cue, the silence under speech, and no other', () => {
   const expected = Object.values(CUE_SOUNDS).map(({ name }) => `${name}.wav`);
   const found = readdirSync(SOUNDS).filter((file) => file.endsWith('.wav'));
-  expect(found.sort()).toEqual(expected.sort());
+  expect(found.sort()).toEqual([...new Set(expected), 'silence.wav'].sort());
 });
 
 describe.each(Object.values(CUE_SOUNDS))('$name', ({ name, lengthMs }) => {
@@ -59,9 +59,11 @@ describe.each(Object.values(CUE_SOUNDS))('$name', ({ name, lengthMs }) => {
     expect(readBursts(name)[0].startMs).toBeLessThan(5);
   });
 
-  test('begins and ends on zero, so that it does not click', () => {
-    const samples = readSamples(name);
-    expect([samples[0], samples.at(-1)]).toEqual([0, 0]);
+  test.each([
+    ['begins', 0],
+    ['ends', -1],
+  ])('%s on zero, so that it does not click', (_end, place) => {
+    expect(readSamples(name).at(place)).toBe(0);
   });
 });
 

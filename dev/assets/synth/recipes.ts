@@ -20,6 +20,11 @@ export const RECIPES: Record<CueKind, () => Signal> = {
   // One glide out and back: anything repeated could be counted as whistles.
   turnaround: () => swoop(TIMBRES.horn, 800, 1700, 0.95),
   finish: risingFanfare,
+  notStarted: () => shakenCowbell(3),
+  // Only the finish has notes that rise, so that nothing else can be taken for it.
+  noGps: () => repeat(fallingCall(), 4, 0.5),
+  gpsBack: () => repeat(tone(TIMBRES.horn, NOTE_HZ.C6, 0.15), 2, 0.22),
+  behindPace: () => repeat(gallop(), 4, 0.45),
   stoppedShort: urgentStutter,
   missed: fallingHorn,
   trackingStopped: twoToneAlarm,
@@ -35,6 +40,22 @@ function risingFanfare(): Signal {
     { startS: 0.39, signal: held(NOTE_HZ.C7), gain: 0.75 },
     { startS: 0.39, signal: held(NOTE_HZ.G6), gain: 0.2 },
     { startS: 0.39, signal: held(NOTE_HZ.E6), gain: 0.2 },
+  ]);
+}
+
+function fallingCall(): Signal {
+  return mix([
+    { startS: 0, signal: tone(TIMBRES.horn, NOTE_HZ.G6, 0.12) },
+    { startS: 0.12, signal: tone(TIMBRES.horn, NOTE_HZ.A5, 0.24, 0.08) },
+  ]);
+}
+
+function gallop(): Signal {
+  const beat = (lengthS: number) => tone(TIMBRES.buzzer, NOTE_HZ.A5, lengthS);
+  return mix([
+    { startS: 0, signal: beat(0.06) },
+    { startS: 0.1, signal: beat(0.06) },
+    { startS: 0.2, signal: beat(0.15) },
   ]);
 }
 

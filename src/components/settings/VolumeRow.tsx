@@ -9,9 +9,11 @@ import IconRow from '../common/IconRow';
 interface VolumeRowProps {
   volume: number;
   onChange: (volume: number) => void;
+  /** The runner has let go of the slider. */
+  onSet: () => void;
 }
 
-export default function VolumeRow({ volume, onChange }: VolumeRowProps) {
+export default function VolumeRow({ volume, onChange, onSet }: VolumeRowProps) {
   const palette = usePalette();
   const percent = Math.round(volume * 100);
   return (
@@ -36,6 +38,7 @@ export default function VolumeRow({ volume, onChange }: VolumeRowProps) {
         maximumTrackTintColor={palette.fieldBorder}
         thumbTintColor={palette.buttonFill}
         onValueChange={(value) => onChange(value / 100)}
+        onSlidingComplete={onSet}
       />
     </>
   );

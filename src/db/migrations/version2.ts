@@ -6,12 +6,25 @@ const NEW_COLUMNS = `
   ALTER TABLE formats ADD COLUMN unit TEXT CHECK (unit IN ('mi', 'km'));
 `;
 
+const ALERTS_OF_RACE_UNDER_WAY = `
+  UPDATE live_race SET progress = json_set(
+    json_remove(progress, '$.lastStoppedShortCueAt'),
+    '$.launchedAt', progress ->> 'createdAt',
+    '$.alerts', json('{"current":null,"toldAt":{}}'),
+    '$.turnaroundAtM', (
+      SELECT (format_snapshot ->> 'yardDistanceM') / 2 FROM races
+      WHERE key = race_key AND json_valid(format_snapshot)
+    )
+  ) WHERE json_valid(progress)
+`;
+
 export async function migrateToVersion2(
   sql: SqlConnection,
   utcOffsetMs: Clock['utcOffsetMs'],
 ): Promise<void> {
   await sql.execAsync(NEW_COLUMNS);
   await keepShownDates(sql, utcOffsetMs);
+  await sql.execAsync(ALERTS_OF_RACE_UNDER_WAY);
 }
 
 /** Version 1 stored no time zone, and dated every run in the phone's present one. */

@@ -1,5 +1,6 @@
 import type { EpochMs } from '../../types/race';
 import { secondsBetween } from './fixQuality';
+import { metresBetween } from './geodesic';
 import type { Odometer } from './odometer';
 import { isStopped } from './progress';
 
@@ -11,4 +12,16 @@ export function speedMps({ track }: Odometer, now: EpochMs): number | null {
   const latest = later.at(-1);
   if (!oldest || !latest) return null;
   return (latest.distanceM - oldest.distanceM) / secondsBetween(oldest, latest);
+}
+
+export function hasStopped({ track }: Odometer): boolean {
+  return track !== null && isStopped(track.progress, track.lastSeen.t);
+}
+
+export function metresFromStart({ track }: Odometer): number {
+  return track ? metresBetween(track.origin, track.tip) : 0;
+}
+
+export function movingSpeedMps({ track }: Odometer): number | null {
+  return track?.distanceM ? track.distanceM / secondsBetween(track.origin, track.tip) : null;
 }

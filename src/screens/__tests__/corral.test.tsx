@@ -35,13 +35,61 @@ test('"Test bell" rings the bell', async () => {
   expect(app.heard('bell')).toEqual(['-4:00 bell by audio']);
 });
 
-test.each(['Start in 1 minute', 'Test bell'])('"%s" is gone after yard 1', async (label) => {
-  const app = await openCorral();
+describe('after yard 1', () => {
+  let app;
 
-  await app.run({ metres: 201, finishingAt: '1:00' });
+  beforeEach(async () => {
+    app = await openCorral();
+    await app.run({ metres: 201, finishingAt: '1:08' });
+    await app.waitUntil('1:20');
+  });
 
-  expect(screen.getByText('Next: yard 2')).toBeOnTheScreen();
-  expect(screen.queryByText(label)).toBeNull();
+  test('"Start in 1 minute" is gone', () => {
+    expect(screen.queryByText('Start in 1 minute')).toBeNull();
+  });
+
+  test('"Test bell" still rings', async () => {
+    await tap('Test bell');
+
+    expect(app.playedAt('bell')).toEqual(['0:00', '1:20']);
+  });
+
+  test("the yard's time shows", () => {
+    expect(screen.getByLabelText('Last yard: 1:08')).toBeOnTheScreen();
+  });
+
+  test('a low battery shows', async () => {
+    app.phone.state.battery = { percent: 24, isCharging: false };
+
+    await app.standUntil('1:25');
+
+    expect(screen.getByText('Battery 24%. Charge your phone')).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  ['Media volume is at zero', { mediaVolume: 0 }, { mediaVolume: 0.5 }],
+  ['The ringer is silenced', { isRingerSilenced: true }, { isRingerSilenced: false }],
+])('"%s"', (warning, silent, loud) => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openCorral();
+    Object.assign(app.phone.audio, silent);
+    await app.standUntil('-3:55');
+  });
+
+  test('shows', () => {
+    expect(screen.getByText(warning)).toBeOnTheScreen();
+  });
+
+  test('goes once it is mended', async () => {
+    Object.assign(app.phone.audio, loud);
+
+    await app.standUntil('-3:50');
+
+    expect(screen.queryByText(warning)).toBeNull();
+  });
 });
 
 test('the GPS state shows before the bell', async () => {

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { openCorral } from '../../../test/builders/testApp';
+import { act, screen } from '@testing-library/react-native';
+import { openCorral, tap } from '../../../test/builders/testApp';
 
 let app;
 
@@ -7,7 +7,7 @@ beforeEach(async () => {
   app = await openCorral({ yardDistanceM: 1000 });
 });
 
-test.each(['Covered: 0.30 km', 'To go: 0.70 km', 'Pace: 3:20 /km', 'Expected rest: 1:40'])(
+test.each(['Covered: 0.30 km', 'To go: 700 m', 'Pace: 3:20 /km', 'Expected rest: 1:40'])(
   'a minute at 5 m/s reads "%s"',
   async (figure) => {
     await app.run({ metres: 300.1, finishingAt: '1:00' });
@@ -17,9 +17,9 @@ test.each(['Covered: 0.30 km', 'To go: 0.70 km', 'Pace: 3:20 /km', 'Expected res
 );
 
 test('a pace that misses the cutoff is told in words', async () => {
-  await app.run({ metres: 120, finishingAt: '1:00' });
+  await app.run({ metres: 150.5, finishingAt: '1:15' });
 
-  expect(screen.getByText('This pace misses the cutoff')).toBeOnTheScreen();
+  expect(screen.getByText('Behind pace. 850 metres to go in 4 minutes')).toBeOnTheScreen();
 });
 
 test('the pace is a dash at a standstill', async () => {
@@ -89,4 +89,31 @@ test('fixes of 35 m accuracy are weak GPS', async () => {
   await app.run({ metres: 100, finishingAt: '1:31' });
 
   expect(screen.getByText('GPS weak')).toBeOnTheScreen();
+});
+
+test('a runner who chose miles sees feet near the line', async () => {
+  await act(async () => app.services.settings.change({ unit: 'mi' }));
+
+  await app.run({ metres: 989.1, finishingAt: '1:50' });
+
+  expect(screen.getByLabelText('To go: 36 ft')).toBeOnTheScreen();
+});
+
+test('a media volume of zero is warned of', async () => {
+  app.phone.audio.mediaVolume = 0;
+
+  await app.standUntil('0:10');
+
+  expect(screen.getByText('Media volume is at zero')).toBeOnTheScreen();
+});
+
+test('after "Allow Once" and a crash, the banner\'s button asks again', async () => {
+  await app.run({ metres: 100, finishingAt: '0:20' });
+  app.kill();
+  app.phone.state.permissions.location = 'unasked';
+  await app.launch();
+
+  await tap('Allow location');
+
+  expect(screen.queryByText("Distance can't be tracked")).toBeNull();
 });

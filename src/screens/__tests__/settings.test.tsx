@@ -48,6 +48,23 @@ test('the slider sets the cue volume', async () => {
   expect(await app.rows('settings')).toMatchObject([{ volume: 0.3 }]);
 });
 
+test('letting go of the slider plays a cue', async () => {
+  const app = await openApp();
+  await tap('Settings');
+
+  await fire(screen.getByLabelText('Cue volume'), 'slidingComplete', 30);
+
+  expect(app.phone.log.heard).toHaveLength(1);
+});
+
+test('Settings says how location is used in the background', async () => {
+  await openApp();
+
+  await tap('Settings');
+
+  expect(screen.getByText(/also when the app is closed or not in use/)).toBeOnTheScreen();
+});
+
 test('"Delete all data" is disabled during a race', async () => {
   await openCorral();
   await tap('Back');

@@ -1,20 +1,21 @@
 import Banner from '../../components/common/Banner';
 import type { Action } from '../../components/common/PillButton';
+import { useLocationProblem } from '../../hooks/useLocationProblem';
 import { useServices } from '../../hooks/useServices';
-import { useSlice } from '../../hooks/useSlice';
 import { t } from '../../i18n';
-import { locationProblem, locationSettingsPage, type LocationProblem } from '../../race/readiness';
+import { locationSettingsPage, type LocationProblem } from '../../race/readiness';
 
 export default function LocationNotice() {
-  const { stores, permissions } = useServices();
-  const status = useSlice(stores.permissions, (state) => state.status);
-  const tracking = useSlice(stores.tracking, (state) => state.status);
-  const problem = locationProblem(status, tracking);
+  const { permissions } = useServices();
+  const problem = useLocationProblem();
   if (!problem) return null;
 
   function actionFor(cause: LocationProblem): Action | undefined {
     // The app is already trying again.
     if (cause === 'failedToStart') return undefined;
+    if (cause === 'unasked') {
+      return { label: t('permissions.allowLocation'), onPress: () => void permissions.request() };
+    }
     return {
       label: t('permissions.openSettings'),
       onPress: () => void permissions.openSettings(locationSettingsPage(cause)),

@@ -8,39 +8,51 @@ import SideBySide from '../../components/common/SideBySide';
 import { useLive } from '../../hooks/useLive';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { currentYardNumber, nextBellAt } from '../../race/liveRace';
-import { timeOfDay } from '../../utils/timeText';
-import BellNotices from '../notices/BellNotices';
+import { currentYardNumber, finishTimeMs, nextBellAt } from '../../race/liveRace';
+import { DASH, durationText, timeOfDay } from '../../utils/timeText';
+import BatteryNotice from '../notices/BatteryNotice';
 import { Countdown, Elapsed } from './CorralClocks';
 import RacePage from './RacePage';
 
 export default function CorralScreen() {
   const { race, cues, phoneInfo } = useServices();
-  const yardsDone = useLive((live) => live.race.yardsCompleted);
   const yard = useLive((live) => currentYardNumber(live.race));
   const bellAt = useLive(nextBellAt);
+  const lastYardMs = useLive((live) => live.yard && finishTimeMs(live.yard));
+  const testBell = (
+    <PillButton label={t('race.testBell')} onPress={() => void cues.playSample('bell')} />
+  );
 
   return (
-    <RacePage phaseChip={<Chip icon="cafe" tone="green" text={t('race.nextYard', { yard })} />}>
-      <BellNotices />
-      <View style={styles.countdown}>
-        <Countdown />
-      </View>
+    <RacePage
+      phaseChip={<Chip icon="cafe" tone="green" text={t('race.nextYard', { yard })} />}
+      main={
+        <View style={styles.countdown}>
+          <Countdown />
+        </View>
+      }
+    >
+      <BatteryNotice />
       <FigureGrid>
         <Figure label={t('race.bellAt')} {...timeOfDay(bellAt, phoneInfo.uses24HourClock())} />
         <Elapsed />
-        <Figure label={t('race.yardsDone')} value={String(yardsDone)} />
+        <Figure
+          label={t('race.lastYard')}
+          value={lastYardMs === null ? DASH : durationText(lastYardMs)}
+        />
       </FigureGrid>
-      {yardsDone === 0 && (
+      {yard === 1 ? (
         <>
           <SideBySide>
             <PillButton label={t('race.startInOneMinute')} onPress={race.startInOneMinute} />
-            <PillButton label={t('race.testBell')} onPress={() => void cues.testBell()} />
+            {testBell}
           </SideBySide>
           <AppText variant="caption" tone="quiet" centred>
             {t('race.testBellHint')}
           </AppText>
         </>
+      ) : (
+        testBell
       )}
     </RacePage>
   );

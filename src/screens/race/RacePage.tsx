@@ -8,12 +8,15 @@ import { useLive } from '../../hooks/useLive';
 import { t } from '../../i18n';
 import { gpsSignal } from '../../race/gpsSignal';
 import { space } from '../../theme/measures';
+import BellNotices from '../notices/BellNotices';
 import LocationNotice from '../notices/LocationNotice';
 import UnsavedNotice from '../notices/UnsavedNotice';
 import QuitRace from './QuitRace';
 
 interface RacePageProps {
   phaseChip: ReactNode;
+  /** The big numbers. They come first, so that no warning pushes them off the screen. */
+  main: ReactNode;
   children: ReactNode;
 }
 
@@ -24,7 +27,7 @@ const GPS_LOOKS = {
 } as const;
 
 /** What Corral and Running share. */
-export default function RacePage({ phaseChip, children }: RacePageProps) {
+export default function RacePage({ phaseChip, main, children }: RacePageProps) {
   const navigation = useNavigation();
   return (
     <Page
@@ -37,8 +40,10 @@ export default function RacePage({ phaseChip, children }: RacePageProps) {
         </TopBar>
       }
     >
+      {main}
       <LocationNotice />
       <UnsavedNotice />
+      <BellNotices />
       {children}
       <QuitRace />
     </Page>

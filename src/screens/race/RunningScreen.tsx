@@ -12,15 +12,22 @@ import { Covered, DistanceToGo, ExpectedRest, Pace, TimeLeft, YardProgress } fro
 export default function RunningScreen() {
   const yard = useLive(({ race }) => currentYardNumber(race));
   return (
-    <RacePage phaseChip={<Chip icon="walk" tone="orange" text={t('race.yard', { yard })} />}>
-      <View style={styles.alertSlot}>
-        <YardAlert />
-      </View>
-      <View style={styles.main}>
-        <DistanceToGo />
-        <YardProgress />
-        <TimeLeft />
-      </View>
+    <RacePage
+      phaseChip={<Chip icon="walk" tone="orange" text={t('race.yard', { yard })} />}
+      main={
+        <>
+          {' '}
+          <View style={styles.alertSlot}>
+            <YardAlert />
+          </View>
+          <View style={styles.main}>
+            <DistanceToGo />
+            <YardProgress />
+            <TimeLeft />
+          </View>
+        </>
+      }
+    >
       <FigureGrid>
         <Covered />
         <Pace />
@@ -32,6 +39,6 @@ export default function RunningScreen() {
 
 const styles = StyleSheet.create({
   // Kept free, so that no figure jumps when an alert appears.
-  alertSlot: { minHeight: 48 },
+  alertSlot: { minHeight: 48, gap: space.small },
   main: { flexGrow: 1, justifyContent: 'center', gap: space.gutter, paddingBottom: space.medium },
 });

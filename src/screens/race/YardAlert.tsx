@@ -1,29 +1,38 @@
 import Banner from '../../components/common/Banner';
 import { useLive } from '../../hooks/useLive';
 import { useUnit } from '../../hooks/useUnit';
+import { useLocationProblem } from '../../hooks/useLocationProblem';
 import { t } from '../../i18n';
-import { isStoppedShort } from '../../race/cues';
-import { metresToGo } from '../../race/liveRace';
-import { expectedRestMs } from '../../race/outlook';
+import { currentAlertCue } from '../../race/alerts';
 import { isAtTurnaround, isCheckingFinish } from '../../race/phase';
-import { toGoWords } from '../../utils/toGoWords';
+import { alertWords } from '../../utils/alertWords';
 
-/** The one thing that the runner most needs to know, if there is any. */
+const ALERT_LOOKS = {
+  notStarted: { icon: 'notifications', tone: 'error' },
+  noGps: { icon: 'cloud-offline', tone: 'error' },
+  behindPace: { icon: 'warning', tone: 'warning' },
+  stoppedShort: { icon: 'alert-circle', tone: 'error' },
+} as const;
+
+/** What the runner has just been told, for as long as it holds. */
 export default function YardAlert() {
   const unit = useUnit();
   const isChecking = useLive(isCheckingFinish);
-  const toGo = useLive((live) => (isStoppedShort(live) ? toGoWords(metresToGo(live), unit) : null));
   const mustTurn = useLive(isAtTurnaround);
-  const isTooSlow = useLive((live, now) => (expectedRestMs(live, now) ?? Infinity) <= 0);
+  const kind = useLive(currentAlertCue);
+  const words = useLive((live, now) => alertWords(live, unit, now));
+  const isCauseKnown = useLocationProblem() !== null && kind === 'noGps';
 
   if (isChecking)
     return <Banner filled icon="hourglass" tone="warning" title={t('race.checkingFinish')} />;
-  if (toGo)
-    return (
-      <Banner filled icon="alert-circle" tone="error" title={t('cues.stoppedShort', { toGo })} />
-    );
-  if (mustTurn)
-    return <Banner filled icon="return-up-back" tone="orange" title={t('cues.turnaround')} />;
-  if (isTooSlow) return <Banner icon="warning" tone="warning" title={t('race.missesCutoff')} />;
-  return null;
+  return (
+    <>
+      {mustTurn && (
+        <Banner filled icon="return-up-back" tone="orange" title={t('cues.turnaround')} />
+      )}
+      {kind && words && (
+        <Banner filled {...ALERT_LOOKS[kind]} title={isCauseKnown ? t('race.noGps') : words} />
+      )}
+    </>
+  );
 }

@@ -7,13 +7,15 @@ import { t } from '../../i18n';
 import { speedMps } from '../../race/distance/pace';
 import { metresCovered, metresToGo, nextBellAt } from '../../race/liveRace';
 import { expectedRestMs } from '../../race/outlook';
-import { coveredText, distanceLeftText } from '../../utils/distanceText';
+import { coveredText } from '../../utils/distanceText';
 import { DASH, durationText, paceText, timeLeftText } from '../../utils/timeText';
+import { toGoFigure } from '../../utils/toGo';
 
 export function DistanceToGo() {
   const unit = useUnit();
-  const value = useLive((live) => distanceLeftText(metresToGo(live), unit));
-  return <Figure variant="hero" label={t('race.toGo')} value={value} unit={unit} />;
+  const value = useLive((live) => toGoFigure(metresToGo(live), unit).value);
+  const shownUnit = useLive((live) => toGoFigure(metresToGo(live), unit).unit);
+  return <Figure variant="hero" label={t('race.toGo')} value={value} unit={shownUnit} />;
 }
 
 export function YardProgress() {
@@ -43,8 +45,8 @@ export function Pace() {
 }
 
 export function ExpectedRest() {
-  const value = useLive((live, now) => {
-    const restMs = expectedRestMs(live, now);
+  const value = useLive((live) => {
+    const restMs = expectedRestMs(live);
     return restMs !== null && restMs > 0 ? durationText(restMs) : DASH;
   });
   return <Figure label={t('race.expectedRest')} value={value} />;

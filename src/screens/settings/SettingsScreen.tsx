@@ -1,4 +1,5 @@
 import AppText from '../../components/common/AppText';
+import Card from '../../components/common/Card';
 import type { IconName } from '../../components/common/Icon';
 import IconRow from '../../components/common/IconRow';
 import Page from '../../components/common/Page';
@@ -17,7 +18,7 @@ import { isRaceUnderWay } from '../../race/liveRace';
 import UnsavedNotice from '../notices/UnsavedNotice';
 
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { stores, settings, eraser, dialogs, phoneInfo } = useServices();
+  const { stores, settings, cues, eraser, dialogs, phoneInfo } = useServices();
   const current = useSlice(stores.settings, (state) => state);
   const isRacing = useSlice(stores.race, ({ live }) => isRaceUnderWay(live));
 
@@ -54,8 +55,17 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
       <RowsCard>
         {switchFor('voice', 'chatbubble')}
         {switchFor('haptics', 'phone-portrait')}
-        <VolumeRow volume={current.volume} onChange={(volume) => settings.change({ volume })} />
+        <VolumeRow
+          volume={current.volume}
+          onChange={(volume) => settings.change({ volume })}
+          onSet={() => void cues.playSample('oneMinute')}
+        />
       </RowsCard>
+
+      <SectionTitle text={t('settings.privacy.title')} />
+      <Card>
+        <AppText tone="quiet">{t('settings.privacy.statement')}</AppText>
+      </Card>
 
       <SectionTitle text={t('settings.data')} />
       <RowsCard>

@@ -16,7 +16,7 @@ test('a launch restores the race exactly as it was', async () => {
 
   await race.relaunch();
 
-  expect(race.live()).toEqual(before);
+  expect(race.live()).toEqual({ ...before, launchedAt: race.at('1:00') });
 });
 
 test('after a bell that rang while the app was dead, the yard is timed from that bell', async () => {
@@ -153,7 +153,7 @@ test('a process started for each batch of fixes still warns a runner who stops s
     await race.phone.deliver([race.runner.fixHere(race.at(time))]);
   }
 
-  expect(race.heard('stoppedShort')).toEqual(['0:55 stoppedShort by audio']);
+  expect(race.heard('stoppedShort')).toEqual(['0:55 stoppedShort by notification']);
 });
 
 describe('a database that cannot be used', () => {

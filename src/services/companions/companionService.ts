@@ -3,6 +3,7 @@ import type { Step } from '../../race/step';
 import type { Stores } from '../../stores/createStores';
 import type { WristTap } from '../../types/companions';
 import type { Devices } from '../../types/devices';
+import type { NoticeService } from '../cues/noticeService';
 import { createDisplay } from './display';
 import { createActivityRefresh } from './liveActivity';
 import { createNotificationRefresh } from './ongoingNotification';
@@ -17,7 +18,11 @@ export interface CompanionService {
   tapForVerdict: (step: Step) => void;
 }
 
-export function createCompanionService(devices: Devices, stores: Stores): CompanionService {
+export function createCompanionService(
+  devices: Devices,
+  stores: Stores,
+  notices: NoticeService,
+): CompanionService {
   const { clock, lockScreen, watch } = devices;
   const launchedAt = clock.now();
   let sequence = 0;
@@ -37,7 +42,7 @@ export function createCompanionService(devices: Devices, stores: Stores): Compan
       everyMs: LOCK_SCREEN_EVERY_MS,
       refresh:
         lockScreen.kind === 'liveActivity'
-          ? createActivityRefresh(lockScreen, devices, stores)
+          ? createActivityRefresh(lockScreen, devices, stores, notices)
           : createNotificationRefresh(lockScreen, devices, stores),
     }),
     createDisplay(clock, stores, {

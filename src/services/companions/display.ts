@@ -2,7 +2,11 @@ import { nextBellAt } from '../../race/liveRace';
 import { isCheckingFinish } from '../../race/phase';
 import type { Stores } from '../../stores/createStores';
 import type { Clock } from '../../types/devices';
-import { attempt } from '../attempt';
+import { hasPassed } from '../../utils/time';
+import { createAlarm } from '../alarm';
+import { attemptWithin } from '../attempt';
+
+const ANSWER_WITHIN_MS = 20_000;
 
 /** Brings a device up to what the stores hold now. Safe to repeat. */
 export type Refresh = () => Promise<void>;
@@ -15,22 +19,28 @@ interface DisplayOptions {
 }
 
 /** The lock screen or the watch. One refresh runs at a time, so a slow device builds no backlog. */
-export function createDisplay(clock: Clock, stores: Stores, options: DisplayOptions) {
+export function createDisplay(
+  clock: Clock,
+  stores: Stores,
+  { name, everyMs, refresh }: DisplayOptions,
+) {
+  const retry = createAlarm(clock, () => void refreshIfDue());
   let sentSummary = '';
   let sentAt = -Infinity;
   let isRefreshing = false;
 
   async function refreshIfDue(): Promise<void> {
     const summary = summaryOf(stores);
-    // The clock can step back.
-    const isDue = summary !== sentSummary || Math.abs(clock.now() - sentAt) >= options.everyMs;
+    const isDue = summary !== sentSummary || hasPassed(everyMs, sentAt, clock.now());
     if (isRefreshing || !isDue) return;
 
     sentSummary = summary;
     sentAt = clock.now();
     isRefreshing = true;
-    await attempt(`update ${options.name}`, options.refresh);
+    const isDone = await attemptWithin(clock, ANSWER_WITHIN_MS, `update ${name}`, refresh);
     isRefreshing = false;
+    // After the race has ended, nothing else would ask again.
+    if (!isDone) retry.setFor(sentAt + everyMs);
     // The race may have moved on meanwhile.
     void refreshIfDue();
   }

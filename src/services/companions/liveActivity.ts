@@ -8,17 +8,20 @@ import type { LiveActivities, ShownActivity } from '../../types/companions';
 import type { Devices } from '../../types/devices';
 import type { Race } from '../../types/race';
 import { HOUR_MS, MINUTE_MS } from '../../utils/time';
+import type { NoticeService } from '../cues/noticeService';
 import type { Refresh } from './display';
 
 /** iOS ends an activity at this age, and starts one only for an app in the foreground. */
 const LIFETIME_MS = 8 * HOUR_MS;
 const RENEW_AFTER_MS = 30 * MINUTE_MS;
+const REMINDER_ID = 'renewLockScreen';
 
 /** Keeps exactly one Live Activity for a race under way, and none otherwise. */
 export function createActivityRefresh(
   activities: LiveActivities,
-  { clock, notifications }: Devices,
+  { clock }: Devices,
   stores: Stores,
+  notices: NoticeService,
 ): Refresh {
   let remindedAboutId: string | null = null;
 
@@ -38,20 +41,21 @@ export function createActivityRefresh(
   async function remindOnce({ id }: ShownActivity): Promise<void> {
     if (id === remindedAboutId) return;
     const words = t('companions.renew', { returnObjects: true });
-    await notifications.show({ id: 'renewLockScreen', ...words });
-    remindedAboutId = id;
+    if (await notices.show({ id: REMINDER_ID, ...words })) remindedAboutId = id;
   }
 
   return async () => {
     const activity = await adopt();
     const live = raceUnderWay(stores);
+    const { inForeground } = stores.foreground.getState();
+    if (inForeground || live?.race.state !== 'corral') notices.dismiss(REMINDER_ID);
     if (!live) return;
 
     const glance = glanceAt(live, stores.settings.getState().unit);
     if (activity) await activities.update(activity.id, glance);
     if (activity && clock.now() - activity.startedAt <= RENEW_AFTER_MS) return;
 
-    if (stores.foreground.getState().inForeground) {
+    if (inForeground) {
       // The new one comes first: if iOS refuses it, the old one goes on.
       await activities.start({ raceId: live.race.id, startedAt: clock.now() }, glance);
       if (activity) await activities.end(activity.id);

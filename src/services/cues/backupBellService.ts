@@ -1,24 +1,27 @@
 import {
   backupId,
-  cueBackups,
+  isTimedCueId,
+  isTrackingStoppedId,
   nextRenewalAt,
-  WATCHDOG_ID,
-  watchdogBackup,
-  type Backup,
+  timedCueBackups,
+  trackingStoppedBackups,
+  type BackupBell,
 } from '../../race/backupBells';
 import type { LiveRace } from '../../race/liveRace';
-import type { TimedCue } from '../../race/schedule';
+import { canNotificationsRing } from '../../race/readiness';
+import { timedCuesAfter, type TimedCue } from '../../race/schedule';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
+import { isTracking } from '../../stores/trackingStore';
 import type { Devices } from '../../types/devices';
 import type { EpochMs } from '../../types/race';
 import { createAlarm } from '../alarm';
 import { attempt } from '../attempt';
 import { createBookingLedger } from './bookingLedger';
-import { isTracking } from '../../stores/trackingStore';
 
 const TAKE_OVER_BEFORE_MS = 900;
 const WAIT_FOR_PLAYBACK_MS = 2000;
+const STILL_RINGING_MS = 10_000;
 
 /**
  * Keeps a notification booked for each coming cue, so that a dead app rings on the second.
@@ -26,41 +29,51 @@ const WAIT_FOR_PLAYBACK_MS = 2000;
  */
 export interface BackupBellService {
   update: () => void;
-  /** Also cancels what an earlier process booked. */
-  clear: () => void;
-  /** Cancels the notification of a cue that the app has played. */
-  confirmPlayed: (cue: TimedCue) => void;
+  /** Cancels the notification of a cue that the runner has heard. */
+  confirmHeard: (cue: TimedCue) => void;
+  /** True where the phone may mute the app unseen, and a notification is the surer way to ring. */
+  ringInPlaceOfApp: () => boolean;
   /** Books everything anew: a permission that was missing may have been granted. */
   bookAgain: () => void;
+  /** Takes those that have rung, and are no longer true, off the screen. */
+  dismissRung: () => void;
+  /** After a race. Only a cue that has just failed to play still rings. */
+  clear: () => void;
 }
 
 export function createBackupBellService(devices: Devices, stores: Stores): BackupBellService {
+  const { clock, notifications, sounds } = devices;
   const ledger = createBookingLedger(devices);
-  const alarm = createAlarm(devices.clock, update);
-  let backups: Backup[] = [];
+  const alarm = createAlarm(clock, update);
+  let backups: BackupBell[] = [];
 
-  function backupsAhead(live: LiveRace, now: EpochMs): Backup[] {
-    // On Android a ringing notification starts a process that tracks nothing. It must neither
-    // put "Tracking stopped" off nor book it a second time.
-    if (!isTracking(stores.tracking.getState())) return cueBackups(live, now);
-    return [...cueBackups(live, now), watchdogBackup(live.race, now)];
+  function ringInPlaceOfApp(): boolean {
+    const mayBeMuted =
+      sounds.needsForegroundStart &&
+      stores.tracking.getState().status !== 'startedInForeground' &&
+      !stores.foreground.getState().inForeground;
+    const { status } = stores.permissions.getState();
+    return mayBeMuted && (!status || canNotificationsRing(status)) && !ledger.isFailing();
   }
 
-  function takeOverAt({ cueAt }: Backup, now: EpochMs): EpochMs {
-    const mayBeMuted =
-      devices.sounds.needsForegroundStart &&
-      stores.tracking.getState().status !== 'startedInForeground';
-    if (mayBeMuted) return Infinity;
+  function backupsAhead(live: LiveRace, now: EpochMs): BackupBell[] {
+    // On Android a ringing notification starts a process that tracks nothing. It must leave
+    // "Tracking stopped" as it is booked.
+    if (stores.tracking.getState().status === 'off') return timedCueBackups(live, now);
+    return [...timedCueBackups(live, now), ...trackingStoppedBackups(live.race, now)];
+  }
+
+  function takeOverAt({ cueAt }: BackupBell, now: EpochMs): EpochMs {
     return (ledger.bookableAt(cueAt, now) ?? cueAt) - TAKE_OVER_BEFORE_MS;
   }
 
-  function takeOverIfDue(backup: Backup, now: EpochMs): Backup {
-    if (now < takeOverAt(backup, now)) return backup;
+  function takeOverIfDue(backup: BackupBell, now: EpochMs): BackupBell {
+    if (now < takeOverAt(backup, now) || ringInPlaceOfApp()) return backup;
     return { ...backup, ringAt: backup.cueAt + WAIT_FOR_PLAYBACK_MS };
   }
 
   function update(): void {
-    const now = devices.clock.now();
+    const now = clock.now();
     const live = raceUnderWay(stores);
     const ahead = live ? backupsAhead(live, now) : [];
     const unconfirmed = backups
@@ -75,23 +88,43 @@ export function createBackupBellService(devices: Devices, stores: Stores): Backu
     else alarm.setFor(Math.min(nextRenewalAt(live.race, now), ...takeOvers));
   }
 
+  function isOutdated(id: string): boolean {
+    if (isTrackingStoppedId(id))
+      return !raceUnderWay(stores) || isTracking(stores.tracking.getState());
+    return isTimedCueId(id) && !mayBeRinging(id);
+  }
+
+  /** Dismissing a notification cuts its sound short. */
+  function mayBeRinging(id: string): boolean {
+    const { live } = stores.race.getState();
+    const now = clock.now();
+    const sinceJustNow = live ? timedCuesAfter(live.race, now - STILL_RINGING_MS) : [];
+    return sinceJustNow.some((cue) => backupId(cue) === id);
+  }
+
+  function dismissRung(): void {
+    void attempt('dismiss old cues', async () => {
+      const outdatedIds = (await notifications.shownIds()).filter(isOutdated);
+      if (outdatedIds.length > 0) await notifications.dismiss(outdatedIds);
+    });
+  }
+
   return {
     update,
-    clear() {
-      update();
-      const { cancel, cancelAll } = devices.notifications;
-      void attempt(
-        'clear notifications',
-        backups.length > 0 ? () => cancel(WATCHDOG_ID) : cancelAll,
-      );
-    },
-    confirmPlayed(cue) {
+    confirmHeard(cue) {
       backups = backups.filter(({ id }) => id !== backupId(cue));
       update();
     },
+    ringInPlaceOfApp,
     bookAgain() {
       ledger.doubtAll();
       update();
+    },
+    dismissRung,
+    clear() {
+      update();
+      void ledger.cancelLeftovers();
+      dismissRung();
     },
   };
 }

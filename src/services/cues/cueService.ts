@@ -1,60 +1,105 @@
 import { t } from '../../i18n';
-import { isTimed, type Cue } from '../../race/cues';
+import { firstGapFor, isAlertCue, isTimed, nextTimedCue, type Cue } from '../../race/cues';
 import type { Stores } from '../../stores/createStores';
+import { raceUnderWay } from '../../stores/raceStore';
 import type { PlayedCueKind } from '../../types/cues';
 import type { Cancel, Devices } from '../../types/devices';
 import type { EpochMs } from '../../types/race';
 import { CUE_SOUNDS } from '../../utils/cueSounds';
 import { attempt } from '../attempt';
+import type { AlertNoticeService } from './alertNoticeService';
 import type { BackupBellService } from './backupBellService';
 import { cueWords } from './cueWords';
+import { createDucking } from './ducking';
+import type { PhoneStateService } from './phoneStateService';
+import { createSpeaker } from './speaker';
 import { createVoice } from './voice';
 
-const STALE_AFTER_END_MS = 2000;
 const PIP_LENGTH_MS = 200;
 const COUNT = ['three', 'two', 'one'] as const;
 
 export interface CueService {
-  prepare: () => void;
-  /** Sound, haptic, then speech. */
+  /** Sound, vibration, then speech. A timed cue starts at once, and any other waits for a gap. */
   play: (cues: Cue[]) => void;
-  testBell: () => Promise<void>;
-  /** For trouble that has no cue of its own. Speech alone could be off, or have died. */
-  warn: (words: string) => void;
-  /** Drops whatever was still to be said. */
+  /** Gets the race's next timed cue ready. Safe to repeat. */
+  prepareNext: () => void;
+  /** Lets the runner hear how loud a cue is, unless a real one is in the way. */
+  playSample: (kind: 'bell' | 'oneMinute') => Promise<void>;
+  /** Drops whatever was still to be played or said. */
   hush: () => void;
+}
+
+interface Helpers {
+  backupBells: BackupBellService;
+  alertNotices: AlertNoticeService;
+  phoneState: PhoneStateService;
 }
 
 export function createCueService(
   devices: Devices,
   stores: Stores,
-  backupBells: BackupBellService,
+  { backupBells, alertNotices, phoneState }: Helpers,
 ): CueService {
-  const { clock, sounds, haptics, toasts } = devices;
-  const voice = createVoice(devices, stores);
-  const sounding = new Map<PlayedCueKind, { endsAt: EpochMs; cancelStop: Cancel }>();
+  const { clock, haptics, toasts } = devices;
+  const ducking = createDucking(devices.sounds);
+  const speaker = createSpeaker(devices, ducking);
+  const voice = createVoice(devices, stores, ducking);
+  const waitingCues = new Set<Cancel>();
+  let lastSoundEndsAt = -Infinity;
 
-  function quietAt(): EpochMs {
-    return Math.max(clock.now(), ...[...sounding.values()].map((sound) => sound.endsAt));
+  function firstGapAt(kind: PlayedCueKind, now: EpochMs): EpochMs {
+    return firstGapFor(kind, raceUnderWay(stores), Math.max(now, lastSoundEndsAt));
   }
 
-  function sound(kind: PlayedCueKind): Promise<boolean> {
-    const settings = stores.settings.getState();
-    const played = attempt(`play ${kind}`, () => sounds.play(kind, settings.volume));
-    if (settings.haptics) void attempt('vibrate', () => haptics.pulse(kind));
-
-    // Android resumes a cue that a call has interrupted, however much later.
-    const endsAt = clock.now() + CUE_SOUNDS[kind].lengthMs;
-    const cancelStop = clock.wakeAt(endsAt + STALE_AFTER_END_MS, () => stop(kind));
-    sounding.get(kind)?.cancelStop();
-    sounding.set(kind, { endsAt, cancelStop });
-    voice.holdUntil(endsAt);
-    return played;
+  function reserve(kind: PlayedCueKind, startAt: EpochMs): void {
+    lastSoundEndsAt = Math.max(lastSoundEndsAt, startAt + CUE_SOUNDS[kind].lengthMs);
+    voice.holdUntil(lastSoundEndsAt);
   }
 
-  function stop(kind: PlayedCueKind): void {
-    sounding.delete(kind);
-    void attempt(`stop ${kind}`, () => sounds.stop(kind));
+  function vibrate(kind: PlayedCueKind): void {
+    if (stores.settings.getState().haptics) void attempt('vibrate', () => haptics.pulse(kind));
+  }
+
+  /** Resolves to whether the runner could hear the app play it. */
+  async function sound(cue: Cue): Promise<boolean> {
+    const hasPlayed = await speaker.play(cue, stores.settings.getState().volume);
+    await phoneState.readLoudness();
+    return hasPlayed && !stores.phone.getState().isMuted;
+  }
+
+  async function begin(cue: Cue): Promise<void> {
+    const isLeftToNotification =
+      (isTimed(cue) || isAlertCue(cue)) && backupBells.ringInPlaceOfApp();
+    const sounding = isLeftToNotification ? false : sound(cue);
+    vibrate(cue.kind);
+
+    const wasHeard = await sounding;
+    if (isTimed(cue) && wasHeard) backupBells.confirmHeard(cue);
+    if (isAlertCue(cue)) alertNotices.backUp(cue.kind, wasHeard);
+  }
+
+  function beginAt(startAt: EpochMs, cue: Cue): void {
+    const cancel = clock.wakeAt(startAt, () => {
+      waitingCues.delete(cancel);
+      // An alert that has ended meanwhile has no words left.
+      if (wordsFor(cue)) void begin(cue);
+    });
+    waitingCues.add(cancel);
+  }
+
+  function play(cue: Cue): void {
+    const now = clock.now();
+    const startAt = isTimed(cue) ? now : firstGapAt(cue.kind, now);
+    if (startAt === now) void begin(cue);
+    else beginAt(startAt, cue);
+
+    reserve(cue.kind, startAt);
+    if (cue.kind === 'countdown') countBetweenPips(now);
+    else voice.sayAt(lastSoundEndsAt, () => wordsFor(cue));
+  }
+
+  function wordsFor(cue: Cue): string | null {
+    return cueWords(cue, stores, clock.now());
   }
 
   function countBetweenPips(firstPipAt: EpochMs): void {
@@ -66,28 +111,26 @@ export function createCueService(
     });
   }
 
-  function wordsNow(cue: Cue): string | null {
-    const { live } = stores.race.getState();
-    return live && cueWords(cue, live, stores.settings.getState().unit, clock.now());
-  }
-
-  async function play(cue: Cue): Promise<void> {
-    const playing = sound(cue.kind);
-    if (cue.kind === 'countdown') countBetweenPips(clock.now());
-    else voice.sayAt(quietAt(), () => wordsNow(cue));
-    if ((await playing) && isTimed(cue)) backupBells.confirmPlayed(cue);
-  }
-
   return {
-    prepare: () => void attempt('load sounds', sounds.prepare),
-    play: (cues) => cues.forEach((cue) => void play(cue)),
-    async testBell() {
-      if (!(await sound('bell'))) toasts.show('error', t('race.testBellFailed'));
+    play: (cues) => cues.forEach(play),
+    prepareNext() {
+      const live = raceUnderWay(stores);
+      speaker.expect(live ? nextTimedCue(live) : undefined);
     },
-    warn(words) {
-      void sound('stoppedShort');
-      voice.sayAt(quietAt(), () => words);
+    async playSample(kind) {
+      const now = clock.now();
+      if (firstGapAt(kind, now) > now) return;
+      reserve(kind, now);
+      vibrate(kind);
+      const hasPlayed = await speaker.play({ kind }, stores.settings.getState().volume);
+      if (hasPlayed) await phoneState.readLoudness();
+      else toasts.show('error', t('race.testBellFailed'));
     },
-    hush: voice.hush,
+    hush() {
+      waitingCues.forEach((cancel) => cancel());
+      waitingCues.clear();
+      speaker.expect(undefined);
+      voice.hush();
+    },
   };
 }

@@ -2,7 +2,10 @@ import type { Stores } from '../../stores/createStores';
 import type { Devices } from '../../types/devices';
 import type { EpochMs } from '../../types/race';
 import { createAlarm } from '../alarm';
-import { attempt } from '../attempt';
+import { attempt, attemptWithin } from '../attempt';
+import type { Ducking } from './ducking';
+
+const LONGEST_SPEECH_MS = 20_000;
 
 interface Line {
   at: EpochMs;
@@ -17,7 +20,7 @@ export interface Voice {
   hush: () => void;
 }
 
-export function createVoice({ clock, speech }: Devices, stores: Stores): Voice {
+export function createVoice({ clock, speech }: Devices, stores: Stores, ducking: Ducking): Voice {
   let lines: Line[] = [];
   const alarm = createAlarm(clock, sayDueLines);
 
@@ -32,12 +35,22 @@ export function createVoice({ clock, speech }: Devices, stores: Stores): Voice {
     const due = lines.filter(({ at }) => at <= now);
     setLines(lines.filter(({ at }) => at > now));
 
-    const { voice, volume } = stores.settings.getState();
-    if (!voice) return;
+    if (!stores.settings.getState().voice) return;
     for (const line of due) {
       const words = line.words();
-      if (words) void attempt('speak', () => speech.say(words, volume));
+      if (words) void say(words);
     }
+  }
+
+  async function say(words: string): Promise<void> {
+    const { volume } = stores.settings.getState();
+    ducking.hold();
+    const wasSaid = await attemptWithin(clock, LONGEST_SPEECH_MS, 'speak', () =>
+      speech.say(words, volume),
+    );
+    // The phone queues lines, so one that is stuck would hold up all that follow.
+    if (!wasSaid) void attempt('stop speaking', speech.stop);
+    ducking.release();
   }
 
   return {

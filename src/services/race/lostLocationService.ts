@@ -3,10 +3,12 @@ import { locationProblem, type LocationProblem } from '../../race/readiness';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
 import type { Devices } from '../../types/devices';
-import { attempt } from '../attempt';
+import { hasPassed } from '../../utils/time';
 import type { CueService } from '../cues/cueService';
+import type { NoticeService } from '../cues/noticeService';
 import type { PermissionService } from '../setup/permissionService';
 
+const NOTICE_ID = 'locationLost';
 const CHECK_EVERY_MS = 10_000;
 
 /** Tells the runner, aloud and on the lock screen, when a race is left without GPS, and why. */
@@ -18,23 +20,29 @@ export interface LostLocationService {
   forget: () => void;
 }
 
+interface Helpers {
+  permissions: PermissionService;
+  cues: CueService;
+  notices: NoticeService;
+}
+
 export function createLostLocationService(
-  { clock, notifications }: Devices,
+  { clock }: Devices,
   stores: Stores,
-  { permissions, cues }: { permissions: PermissionService; cues: CueService },
+  { permissions, cues, notices }: Helpers,
 ): LostLocationService {
   let checkedAt = -Infinity;
   let told: LocationProblem | null = null;
 
   function tell(problem: LocationProblem | null): void {
-    if (problem === told) return;
+    const isNew = problem !== told;
     told = problem;
-    if (!problem) return;
+    if (!problem) return notices.dismiss(NOTICE_ID);
+    if (!isNew) return;
 
-    const title = t('permissions.cannotTrack');
+    cues.play([{ kind: 'noGps' }]);
     const body = t(`permissions.problem.${problem}`);
-    cues.warn(title);
-    void attempt('show a notice', () => notifications.show({ id: 'locationLost', title, body }));
+    void notices.show({ id: NOTICE_ID, title: t('permissions.cannotTrack'), body });
   }
 
   async function check(): Promise<void> {
@@ -48,7 +56,7 @@ export function createLostLocationService(
     checkIfDue() {
       const live = raceUnderWay(stores);
       const now = clock.now();
-      if (!live || now - checkedAt < CHECK_EVERY_MS) return;
+      if (!live || !hasPassed(CHECK_EVERY_MS, checkedAt, now)) return;
       const haveFixesStopped = now - (live.lastUsableFixAt ?? live.createdAt) >= CHECK_EVERY_MS;
       if (haveFixesStopped || told) void check();
     },

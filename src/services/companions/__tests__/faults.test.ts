@@ -43,14 +43,39 @@ describe.each(Object.keys(FAULTS))('a device that %s', (fault) => {
 
 test('a slow device is given the latest state next, and no backlog', async () => {
   const race = await startRace({ platform: 'ios' });
+  await race.waitUntil('-0:01');
   let answer;
   const send = jest.spyOn(race.devices.watch, 'send');
   send.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
-  await race.run({ metres: 200.1, finishingAt: '2:30' });
+  await race.run({ metres: 200.1, finishingAt: '0:19' });
 
   answer();
   await settle();
 
   const titles = send.mock.calls.map(([update]) => update.glance.current.title);
-  expect(titles).toEqual(['Next: yard 1', 'Next: yard 2']);
+  expect(titles).toEqual(['Yard 1', 'Next: yard 2']);
 });
+
+test('a watch whose call never answers catches up within a minute', async () => {
+  const race = await startRace({ platform: 'ios' });
+  await race.waitUntil('-0:01');
+  jest.spyOn(race.devices.watch, 'send').mockImplementationOnce(FAULTS.hangs);
+
+  await race.waitUntil('1:00');
+
+  expect(race.phone.companions.watch.updates.at(-1).glance.current.title).toBe('Yard 1');
+});
+
+test.each(['hangs', 'rejects'])(
+  'a lock screen whose last call %s is cleared within a minute',
+  async (fault) => {
+    const race = await startRace({ platform: 'ios' });
+    await race.waitUntil('0:10');
+    jest.spyOn(race.devices.lockScreen, 'end').mockImplementationOnce(FAULTS[fault]);
+
+    await race.quit();
+    await race.waitUntil('1:10');
+
+    expect(race.phone.companions.lockScreen.activities()).toEqual([]);
+  },
+);

@@ -4,6 +4,9 @@ import { settle } from '../../../../test/fakes/nodeClock';
 
 const lockScreenOf = (race) => race.phone.companions.lockScreen;
 
+const reminders = (race) =>
+  race.phone.notifications.shown.filter(({ id }) => id === 'renewLockScreen');
+
 describe('the Live Activity', () => {
   const startOnIos = (options = {}) => startRace({ platform: 'ios', ...options });
   const activities = (race) => lockScreenOf(race).activities();
@@ -167,14 +170,12 @@ describe('the Live Activity', () => {
     await race.setForeground(false);
     await runHours(race, 0, 5);
     await race.waitUntil('6:00:00');
-    expect(race.phone.notifications.shown).toEqual([]);
+    expect(reminders(race)).toEqual([]);
 
     await runHours(race, 6, 6);
     await race.waitUntil('6:59:00');
 
-    expect(race.phone.notifications.shown).toMatchObject([
-      { title: 'Open Loneyard during this rest' },
-    ]);
+    expect(reminders(race)).toMatchObject([{ title: 'Open Loneyard during this rest' }]);
   });
 
   test('asks nothing of a runner who has opened the app since', async () => {
@@ -185,7 +186,18 @@ describe('the Live Activity', () => {
     await runHours(race, 4, 8);
 
     expect(race.yardsCompleted()).toBe(9);
-    expect(race.phone.notifications.shown).toEqual([]);
+    expect(reminders(race)).toEqual([]);
+  });
+
+  test('stops asking for the app to be opened once it has been', async () => {
+    const race = await startRace({ platform: 'ios', intervalMin: 60 });
+    await race.setForeground(false);
+    await runHours(race, 0, 6);
+    await race.waitUntil('6:59:00');
+
+    await race.setForeground(true);
+
+    expect(race.noticeIds()).toEqual([]);
   });
 
   describe('when something fails', () => {

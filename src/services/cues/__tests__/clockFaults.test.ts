@@ -2,9 +2,6 @@ import { startRace } from '../../../../test/builders/testRace';
 import { FALL_BACK_AT, newYork, SPRING_FORWARD_AT } from '../../../../test/builders/zones';
 import { HOUR_MS } from '../../../utils/time';
 
-const timedCuesSince = (race, time) =>
-  race.heardSince(time).filter((line) => !/finish|trackingStopped/.test(line));
-
 const cuesOfBell = (minute, by) => [
   `${minute - 3}:00 threeMinutes by ${by}`,
   `${minute - 2}:00 twoMinutes by ${by}`,
@@ -22,7 +19,7 @@ test('the bell rings on its instant while JS timers are frozen', async () => {
 
   await race.waitUntil('5:00');
 
-  expect(timedCuesSince(race, '1:00')).toEqual(cuesOfBell(5, 'audio'));
+  expect(race.timedCuesSince('1:00')).toEqual(cuesOfBell(5, 'audio'));
 });
 
 test('with every wake-up lost, the next fix rings the bell', async () => {
@@ -102,7 +99,7 @@ describe('on an iPhone in New York', () => {
 
     await race.waitUntil('120:30');
 
-    expect(timedCuesSince(race, '2:00')).toEqual([
+    expect(race.timedCuesSince('2:00')).toEqual([
       ...cuesOfBell(60, 'audio'),
       ...cuesOfBell(120, 'audio'),
     ]);
@@ -114,7 +111,7 @@ describe('on an iPhone in New York', () => {
     race.kill();
     await race.waitUntil('120:30');
 
-    expect(timedCuesSince(race, '2:00')).toEqual([
+    expect(race.timedCuesSince('2:00')).toEqual([
       ...cuesOfBell(60, 'notification'),
       ...cuesOfBell(120, 'notification'),
     ]);
@@ -126,7 +123,7 @@ describe('on an iPhone in New York', () => {
     race.kill();
     await race.waitUntil('61:00');
 
-    expect(timedCuesSince(race, '2:00')).toEqual([
+    expect(race.timedCuesSince('2:00')).toEqual([
       ...cuesOfBell(60, 'notification').slice(0, 4),
       '59:59 bell by notification',
     ]);
@@ -139,7 +136,7 @@ describe('on an iPhone in New York', () => {
     race.kill();
     await race.waitUntil('120:30');
 
-    expect(timedCuesSince(race, '61:00')).toEqual(cuesOfBell(120, 'notification'));
+    expect(race.timedCuesSince('61:00')).toEqual(cuesOfBell(120, 'notification'));
   });
 
   test('a change of zone moves no backup bell', async () => {

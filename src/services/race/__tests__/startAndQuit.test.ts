@@ -48,7 +48,7 @@ test('"Start in 1 minute" replaces the cues of the old first bell', async () => 
   race.services.race.startInOneMinute();
   await race.waitUntil('-1:30');
 
-  expect(race.heardSince('-4:00')).toEqual([
+  expect(race.timedCuesSince('-4:00')).toEqual([
     '-4:00 oneMinute by audio',
     '-3:03 countdown by audio',
     '-3:00 bell by audio',

@@ -115,12 +115,16 @@ describe('location revoked mid-yard, with the phone in a pocket', () => {
     await race.waitUntil('5:30');
   });
 
-  test('is said aloud, once', () => {
-    expect(race.spoken().filter((text) => text === "Distance can't be tracked")).toHaveLength(1);
+  test('is named aloud', () => {
+    expect(race.spoken()).toContain('No GPS. Location is switched off');
   });
 
-  test('sounds an alert too, in case the voice is off', () => {
-    expect(race.heard('stoppedShort')).toHaveLength(1);
+  test('is not blamed on the sky', () => {
+    expect(race.spoken()).not.toContain('No GPS. Find open sky');
+  });
+
+  test('sounds within 10 s, and then as any loss of GPS does', () => {
+    expect(race.playedAt('noGps')).toEqual(['0:30', '1:20', '3:20']);
   });
 
   test('shows a notice that names the cause', () => {
@@ -142,21 +146,27 @@ describe('location that is switched off and on again, with the phone in a pocket
     await race.run({ metres: 60, finishingAt: '0:20' });
     await race.setForeground(false);
     race.phone.state.permissions.location = 'switchedOff';
-    await race.waitUntil('1:30');
+    await race.waitUntil('0:50');
     race.phone.state.permissions.location = 'granted';
-    await race.run({ metres: 60, finishingAt: '1:50' });
+    await race.run({ metres: 60, finishingAt: '1:10' });
   });
 
   test('is known to be back', () => {
     expect(race.services.stores.permissions.getState().status.location).toBe('granted');
   });
 
+  test('leaves the lock screen', () => {
+    expect(race.noticeIds()).toEqual([]);
+  });
+
   test('is told again when it is lost again', async () => {
     race.phone.state.permissions.location = 'switchedOff';
 
-    await race.waitUntil('3:00');
+    await race.waitUntil('1:40');
 
-    expect(race.spoken().filter((text) => text === "Distance can't be tracked")).toHaveLength(2);
+    expect(
+      race.spoken().filter((text) => text === 'No GPS. Location is switched off'),
+    ).toHaveLength(2);
   });
 });
 
