@@ -4,7 +4,6 @@ import type { FormatValues } from '../src/race/formatDraft';
 import DevRoot from './panel/DevRoot';
 import { controls } from './world/controls';
 import { createWorld, type World } from './world/createWorld';
-import { openDevDatabase } from './world/devDatabase';
 
 /** Short, so that a newcomer sees a yard finished 40 s after the first bell. */
 const FIRST_FORMAT: FormatValues = {
@@ -16,7 +15,7 @@ const FIRST_FORMAT: FormatValues = {
 
 async function openWorld(): Promise<World> {
   await controls.persist.rehydrate();
-  const world = createWorld(await openDevDatabase());
+  const world = createWorld();
   const { launch, stores, formats } = world.launch();
   await launch.restore();
   if (!stores.format.getState().defaultFormat) await formats.saveAsDefault(FIRST_FORMAT);

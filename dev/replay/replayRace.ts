@@ -2,7 +2,6 @@ import type { Services } from '../../src/services/createServices';
 import { raceUnderWay } from '../../src/stores/raceStore';
 import type { EpochMs } from '../../src/types/race';
 import { createFakePhone, type FakePhone } from '../../test/fakes/fakePhone';
-import { openNodeSqlite } from '../../test/fakes/nodeSqlite';
 import { createNodeClock, settle } from '../../test/fakes/nodeClock';
 import { CREATED_AT_S, type ReplayOptions } from './options';
 import type { Delivery } from './trace';
@@ -28,7 +27,7 @@ export async function replayRace(
 ): Promise<ReplayedRace> {
   const instant = (seconds: number) => firstBellAt + Math.round(seconds * 1000);
   const clock = createNodeClock(instant(CREATED_AT_S));
-  const phone = createFakePhone({ clock, sql: openNodeSqlite() });
+  const phone = createFakePhone({ clock });
   let { services } = await phone.launch();
   await services.race.start({ ...format, id: 'replay', isDefault: false }, firstBellAt);
   await settle();

@@ -3,7 +3,7 @@ import { phoneInfo } from '../../src/devices/phoneInfo';
 import { toasts } from '../../src/devices/toasts';
 import { timedCuesAfter } from '../../src/race/schedule';
 import { createServices, type Services } from '../../src/services/createServices';
-import type { Devices, SqlConnection } from '../../src/types/devices';
+import type { Devices } from '../../src/types/devices';
 import type { PermissionStatus } from '../../src/types/permissions';
 import { createFakeCompanions } from '../../test/fakes/fakeCompanions';
 import { createFakeNotifications } from '../../test/fakes/fakeNotifications';
@@ -11,6 +11,7 @@ import { createFakeProcess, type FakeProcess } from '../../test/fakes/fakeProces
 import { createStandInPermissions } from '../standIns/standInPermissions';
 import { createStandInUploader } from '../standIns/standInUploader';
 import { controls } from './controls';
+import { devDatabaseFiles, openDevDatabase } from './devDatabase';
 import { devDialogs } from './devDialogs';
 import { devSharing } from './devSharing';
 import { createDevSounds } from './devSounds';
@@ -24,9 +25,9 @@ const SKIP_STOPS_BEFORE_MS = 5000;
 export type World = ReturnType<typeof createWorld>;
 
 /** A stand-in phone and its runner. The app is launched and killed inside it. */
-export function createWorld(sql: SqlConnection) {
+export function createWorld() {
   const running = createStore<{ services: Services; process: FakeProcess } | null>(() => null);
-  const clock = createWorldClock();
+  const clock = createWorldClock(async () => lastWrite);
   let isTracking = false;
   let isSkipping = false;
   let lastWrite: Promise<void> | undefined;
@@ -48,8 +49,9 @@ export function createWorld(sql: SqlConnection) {
       async openDatabase() {
         // A fast clock leaves a backlog of writes, which a phone would have made before it died.
         await lastWrite;
-        return sql;
+        return openDevDatabase();
       },
+      databaseFiles: devDatabaseFiles,
       location: {
         listen: (listener) => void process.locationListeners.push(listener),
         start: async () => void (isTracking = true),
@@ -111,7 +113,7 @@ export function createWorld(sql: SqlConnection) {
     async addSampleRuns(): Promise<void> {
       forceQuit();
       await lastWrite;
-      await saveSampleHistory(sql, clock.now()).finally(launch);
+      await saveSampleHistory(await openDevDatabase(), clock.now()).finally(launch);
     },
     /** As if the runner went to the system's settings and came back. */
     changePermissions(changes: Partial<PermissionStatus>): void {

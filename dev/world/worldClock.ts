@@ -5,6 +5,8 @@ import { createVirtualClock } from '../standIns/virtualClock';
 import { controls } from './controls';
 
 const STEP_MS = 50;
+/** The disk keeps real time, so a clock that ran further ahead would make it look stuck. */
+const MOST_UNSAVED_MS = 24_000;
 
 /** A timer between wake-ups would make a skipped hour take a minute, so this yields to promises. */
 async function settle(): Promise<void> {
@@ -12,14 +14,22 @@ async function settle(): Promise<void> {
 }
 
 /** A clock that keeps pace with the real one, runs faster, or skips. No wake-up is passed over. */
-export function createWorldClock() {
+export function createWorldClock(whenSaved: () => Promise<void>) {
   const virtual = createVirtualClock(Date.now() + controls.getState().aheadMs, settle);
   const inOrder = createQueue();
+  let savedAt = virtual.now();
 
   function advance(extraMs: number): Promise<void> {
     if (extraMs > 0) controls.setState(({ aheadMs }) => ({ aheadMs: aheadMs + extraMs }));
     const target = Date.now() + controls.getState().aheadMs;
-    return inOrder(() => virtual.advanceTo(target));
+    return inOrder(async () => {
+      while (savedAt + MOST_UNSAVED_MS < target) {
+        savedAt += MOST_UNSAVED_MS;
+        await virtual.advanceTo(savedAt);
+        await whenSaved();
+      }
+      await virtual.advanceTo(target);
+    });
   }
 
   async function keepPace(): Promise<void> {

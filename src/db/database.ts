@@ -6,10 +6,12 @@ export type Job<Result> = (sql: SqlConnection) => Promise<Result>;
 
 /** Runs one job at a time, because overlapping transactions on one connection tear each other. */
 export interface Database {
-  /** Runs a job outside any transaction. */
+  /** Runs a job outside any transaction. Each is at most one yard's worth of work. */
   run: <Result>(job: Job<Result>) => Promise<Result>;
-  /** Runs a job in a transaction of its own. */
+  /** Runs a job in a transaction of its own. It waits behind one `run` at most. */
   write: (job: Job<void>) => Promise<void>;
+  /** For work on the files themselves. The next job opens whatever is there then. */
+  whileClosed: (work: () => Promise<void>) => Promise<void>;
 }
 
 export class NewerDatabaseError extends Error {}
@@ -31,6 +33,7 @@ export function createDatabase(
   let connection: SqlConnection | null = null;
   let isMigrated = false;
   const inOrder = createQueue();
+  const oneRunAtATime = createQueue();
 
   async function connect(): Promise<SqlConnection> {
     connection ??= await open();
@@ -39,11 +42,22 @@ export function createDatabase(
     return connection;
   }
 
-  function run<Result>(job: Job<Result>): Promise<Result> {
+  function enqueue<Result>(job: Job<Result>): Promise<Result> {
     return inOrder(() => connect().then(job));
   }
 
-  return { run, write: (job) => run((sql) => inTransaction(sql, job)) };
+  async function close(): Promise<void> {
+    const closing = connection;
+    connection = null;
+    isMigrated = false;
+    await closing?.closeAsync();
+  }
+
+  return {
+    run: (job) => oneRunAtATime(() => enqueue(job)),
+    write: (job) => enqueue((sql) => inTransaction(sql, job)),
+    whileClosed: (work) => inOrder(() => close().then(work)),
+  };
 }
 
 async function migrate(sql: SqlConnection, migrations: Migration[]): Promise<void> {
@@ -53,6 +67,8 @@ async function migrate(sql: SqlConnection, migrations: Migration[]): Promise<voi
     throw new NewerDatabaseError(`The database is version ${version}, from a newer Loneyard.`);
   }
 
+  // This gives a deleted run's space back to the phone. Only an empty file takes it.
+  if (version === 0) await sql.execAsync('PRAGMA auto_vacuum = FULL');
   await sql.execAsync(PRAGMAS);
   for (const migration of migrations.slice(version)) {
     version += 1;

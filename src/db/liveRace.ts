@@ -1,36 +1,66 @@
 import type { Step } from '../race/step';
-import type { LiveRace, RaceMemory } from '../race/liveRace';
+import { metresCovered, type LiveRace, type RaceMemory } from '../race/liveRace';
+import { completedDistanceM } from '../race/results';
 import type { SqlConnection } from '../types/devices';
-import { loadRace, saveRace } from './races';
+import { HAS_WHOLE_FORMAT, loadRace, saveRace } from './races';
 import { RACE_KEY } from './rows';
 import { saveTrackPoints } from './trackPoints';
 import { loadLatestYard, saveYard } from './yards';
 
 export type RaceChanges = Omit<Step, 'cues'>;
 
-export async function saveRaceChanges(sql: SqlConnection, changes: RaceChanges): Promise<void> {
-  const { race, yard, ...progress } = changes.live;
-  await saveRace(sql, race);
-  await sql.runAsync(
-    `INSERT OR REPLACE INTO live_race (only_row, race_key, progress) VALUES (1, ${RACE_KEY}, ?)`,
-    [race.id, JSON.stringify(progress)],
-  );
-  for (const doneYard of changes.doneYards) await saveYard(sql, doneYard);
-  // A done yard was saved above when it finished, and no fix of the rest changes it.
-  if (yard && yard.status !== 'done') await saveYard(sql, yard);
-  await saveTrackPoints(sql, race.id, changes.points);
+/** In a rest, most fixes change only the time of the last fix, which a resume does not need. */
+export function isWorthSaving({ live, points }: RaceChanges, saved: LiveRace | null): boolean {
+  if (!saved || points.length > 0) return true;
+  return differs(live, { ...saved, lastUsableFixAt: live.lastUsableFixAt });
 }
 
-/** Reads three rows, however long the race has run. */
+/**
+ * Writes what differs from the state saved last. The active yard's distance, which changes with
+ * every fix, goes only into live_race, and a resume works the race's total out from it.
+ */
+export async function saveRaceChanges(
+  sql: SqlConnection,
+  { live, doneYards, points }: RaceChanges,
+  saved: LiveRace | null,
+): Promise<void> {
+  const { race, yard, ...memory } = live;
+  if (differs(race, { ...saved?.race, totalDistanceM: race.totalDistanceM }))
+    await saveRace(sql, race);
+  await sql.runAsync(
+    `INSERT OR REPLACE INTO live_race (only_row, race_key, covered_m, progress)
+     VALUES (1, ${RACE_KEY}, ?, ?)`,
+    [race.id, metresCovered(live), JSON.stringify(memory)],
+  );
+  for (const doneYard of doneYards) await saveYard(sql, doneYard);
+  if (yard && differs(yard, { ...saved?.yard, distanceM: yard.distanceM }))
+    await saveYard(sql, yard);
+  await saveTrackPoints(sql, race.id, points);
+}
+
+function differs(value: object, other: object): boolean {
+  return JSON.stringify(value) !== JSON.stringify(other);
+}
+
+/** Reads three rows, however long the race has run. A damaged Race over is not reopened. */
 export async function loadLiveRace(sql: SqlConnection): Promise<LiveRace | null> {
-  const [row] = await sql.getAllAsync<{ raceKey: number; progress: string }>(
-    'SELECT race_key AS raceKey, progress FROM live_race',
+  const [row] = await sql.getAllAsync<{ raceKey: number; coveredM: number; progress: string }>(
+    `SELECT race_key AS raceKey, covered_m AS coveredM, progress
+     FROM live_race JOIN races ON key = race_key
+     WHERE ended_at IS NULL OR (json_valid(progress) AND ${HAS_WHOLE_FORMAT})`,
     [],
   );
   const race = row && (await loadRace(sql, row.raceKey));
   if (!race) return null;
+
+  const memory = JSON.parse(row.progress) as RaceMemory;
   const yard = await loadLatestYard(sql, race.id);
-  return { ...(JSON.parse(row.progress) as RaceMemory), race, yard };
+  if (yard?.status !== 'active') return { ...memory, race, yard };
+  return {
+    ...memory,
+    race: { ...race, totalDistanceM: completedDistanceM(race) + row.coveredM },
+    yard: { ...yard, distanceM: row.coveredM },
+  };
 }
 
 /** The race stays in the history; a launch no longer opens on it. */

@@ -10,6 +10,11 @@ const SELECT_RACES = `
     health_saved_at AS healthSavedAt
   FROM races`;
 
+export const HAS_WHOLE_FORMAT = `IIF(json_valid(format_snapshot),
+  format_snapshot ->> 'name' IS NOT NULL AND format_snapshot ->> 'yardDistanceM' > 0
+    AND format_snapshot ->> 'intervalSec' > 0,
+  0)`;
+
 export async function saveRace(sql: SqlConnection, race: Race): Promise<void> {
   await sql.runAsync(
     `INSERT INTO races (id, format_snapshot, first_bell_at, state, ended_at, end_reason,
@@ -36,10 +41,11 @@ export async function loadRace(sql: SqlConnection, key: number): Promise<Race | 
   return row ? withFormat(row) : null;
 }
 
-/** Newest first. */
+/** Newest first. A run whose format is damaged is left out, so that the others still open. */
 export async function loadRuns(sql: SqlConnection): Promise<Run[]> {
   const rows = await sql.getAllAsync<RaceRow<Run>>(
-    `${SELECT_RACES} WHERE ended_at IS NOT NULL ORDER BY first_bell_at DESC`,
+    `${SELECT_RACES} WHERE ended_at IS NOT NULL AND NOT is_deleted AND ${HAS_WHOLE_FORMAT}
+     ORDER BY first_bell_at DESC`,
     [],
   );
   return rows.map(withFormat);

@@ -43,13 +43,12 @@ export function loadRoutePoints(sql: SqlConnection, yard: Yard): Promise<RoutePo
   );
 }
 
-/** How many seconds of a race's yards have an accepted point. */
-export async function countRouteSeconds(sql: SqlConnection, raceId: string): Promise<number> {
-  const yards = await sql.getAllAsync<{ seconds: number }>(
+/** How many seconds of a yard have an accepted point. */
+export async function countRouteSeconds(sql: SqlConnection, yard: Yard): Promise<number> {
+  const [row] = await sql.getAllAsync<{ seconds: number }>(
     `SELECT count(DISTINCT CAST(t / 1000 AS INTEGER)) AS seconds FROM track_points
-     WHERE race_key = ${RACE_KEY} AND accepted
-     GROUP BY yard_index`,
-    [raceId],
+     WHERE race_key = ${RACE_KEY} AND yard_index = ? AND accepted`,
+    [yard.raceId, yard.index],
   );
-  return yards.reduce((sum, { seconds }) => sum + seconds, 0);
+  return row?.seconds ?? 0;
 }

@@ -4,7 +4,7 @@ import { loudness } from '../../modules/loudness';
 import type { Devices } from '../types/devices';
 import { battery } from './battery';
 import { clock } from './clock';
-import { openDatabase } from './database';
+import { databaseFilesOf, openDatabase } from './database';
 import { dialogs } from './dialogs';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -26,6 +26,8 @@ import { toasts } from './toasts';
 import { createUploader } from './uploader';
 import { watch } from './watch';
 
+const DATABASE_FILE = 'loneyard.db';
+
 /** Call once, while the entry file loads. */
 export function createPhoneDevices(): Devices {
   void preventAutoHideAsync();
@@ -34,7 +36,8 @@ export function createPhoneDevices(): Devices {
 
   return {
     clock,
-    openDatabase: () => openDatabase('loneyard.db'),
+    openDatabase: () => openDatabase(DATABASE_FILE),
+    databaseFiles: databaseFilesOf(DATABASE_FILE),
     location,
     permissions,
     sounds,

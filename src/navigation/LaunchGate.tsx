@@ -8,7 +8,7 @@ import ScreenStack from './ScreenStack';
 
 /** Holds the splash until the database has answered, so that a launch opens on the right screen. */
 export default function LaunchGate() {
-  const { stores, launch, race, hideSplash } = useServices();
+  const { stores, launch, race, dialogs, hideSplash } = useServices();
   const state = useSlice(stores.launch, ({ status }) => status);
 
   useEffect(() => {
@@ -24,6 +24,19 @@ export default function LaunchGate() {
       </ScreenGuard>
     );
   }
-  const retry = { label: t('common.tryAgain'), onPress: () => void launch.restore() };
-  return <FailurePage failure={state} action={state === 'unreadableDatabase' ? retry : null} />;
+  if (state === 'newerDatabase') return <FailurePage failure={state} />;
+
+  const question = t('common.startAfresh', { returnObjects: true });
+  async function confirmStartAfresh(): Promise<void> {
+    if (await dialogs.confirm(question)) await launch.startAfresh();
+  }
+  const startAfresh = { label: question.confirmLabel, onPress: () => void confirmStartAfresh() };
+
+  return (
+    <FailurePage
+      failure={state}
+      action={{ label: t('common.tryAgain'), onPress: () => void launch.restore() }}
+      lastResort={state === 'fullStorage' ? undefined : startAfresh}
+    />
+  );
 }

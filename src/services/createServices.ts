@@ -1,5 +1,3 @@
-import { createDatabase } from '../db/database';
-import { listMigrations } from '../db/migrations/migrations';
 import { createStores } from '../stores/createStores';
 import type { Devices } from '../types/devices';
 import type { Fix } from '../types/race';
@@ -16,6 +14,7 @@ import { createLostLocationService } from './race/lostLocationService';
 import { createRaceService } from './race/raceService';
 import { createTrackingService } from './race/trackingService';
 import { createRaceEvents } from './raceEvents';
+import { createDeleteService } from './runs/deleteService';
 import { createExportService } from './runs/exportService';
 import { createHealthService } from './runs/healthService';
 import { createHistoryService } from './runs/historyService';
@@ -23,7 +22,7 @@ import { createFormatService } from './setup/formatService';
 import { createPermissionService } from './setup/permissionService';
 import { createSettingsService } from './setup/settingsService';
 import { createEraseService } from './storage/eraseService';
-import { createSaveService } from './storage/saveService';
+import { createStorage } from './storage/storage';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -33,18 +32,16 @@ export function createServices(devices: Devices) {
   const stores = createStores(devices);
   const isReady = () => stores.launch.getState().status === 'ready';
 
-  const database = createDatabase(devices.openDatabase, listMigrations(clock.utcOffsetMs));
-  const saves = createSaveService(devices, stores, database);
-  const storage = { database, saves };
-
+  const storage = createStorage(devices, stores);
+  const { saves } = storage;
   const settings = createSettingsService(stores, saves, onSettingsChanged);
   const formats = createFormatService(devices, stores, saves);
   const permissions = createPermissionService(devices, stores);
   const analytics = createAnalyticsService(devices, stores, storage);
-  const history = createHistoryService(devices, stores, storage);
+  const history = createHistoryService(stores, storage);
   const exporter = createExportService(devices, stores, storage, analytics);
   const health = createHealthService(devices, stores, storage);
-  const eraser = createEraseService(devices, stores, storage);
+  const deleter = createDeleteService(devices, stores, storage);
 
   const notices = createNoticeService(devices);
   const companions = createCompanionService(devices, stores, notices);
@@ -66,11 +63,14 @@ export function createServices(devices: Devices) {
     analytics,
   });
   const race = createRaceService(devices, stores, { storage, permissions, events });
+  const eraser = createEraseService(devices, stores, { storage, race, settings });
   const launch = createLaunchService(devices, stores, {
     storage,
     settings,
     race,
+    tracking,
     permissions,
+    deleter,
     analytics,
   });
 
@@ -125,6 +125,7 @@ export function createServices(devices: Devices) {
     history,
     exporter,
     health,
+    deleter,
     eraser,
     clock,
     toasts,

@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Run } from '../types/race';
 
 interface HistoryState {
@@ -8,4 +8,8 @@ interface HistoryState {
 
 export function createHistoryStore() {
   return createStore<HistoryState>(() => ({ runs: [] }));
+}
+
+export function isInHistory(stores: { history: StoreApi<HistoryState> }, run: Run): boolean {
+  return stores.history.getState().runs.some(({ id }) => id === run.id);
 }

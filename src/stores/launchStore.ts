@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-export type LaunchFailure = 'unreadableDatabase' | 'newerDatabase';
+export type LaunchFailure =
+  'fullStorage' | 'damagedDatabase' | 'unreadableDatabase' | 'newerDatabase';
 
 interface LaunchState {
   status: 'loading' | 'ready' | LaunchFailure;

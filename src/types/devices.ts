@@ -28,6 +28,14 @@ export interface SqlConnection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
+}
+
+/** For a database that is closed. After either call, the next open makes an empty one. */
+export interface DatabaseFiles {
+  setAside: () => Promise<void>;
+  /** Also deletes those that were set aside. */
+  deleteAll: () => Promise<void>;
 }
 
 export interface LocationListener {
@@ -153,6 +161,7 @@ export interface PhoneInfo {
 export interface Devices extends CompanionDevices {
   clock: Clock;
   openDatabase: () => Promise<SqlConnection>;
+  databaseFiles: DatabaseFiles;
   location: LocationSource;
   permissions: Permissions;
   sounds: Sounds;

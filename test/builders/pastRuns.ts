@@ -17,3 +17,20 @@ export async function phoneWithRuns(yardCounts, options) {
   await race.relaunch();
   return race;
 }
+
+export const runsOf = (race) => race.services.stores.history.getState().runs;
+
+/** A phone whose history holds one classic run of 30 yards, which is about 2 MB. */
+export async function phoneWithLongRun(options) {
+  const race = await launchPhone(options);
+  const sample = {
+    id: 'long',
+    firstBellAt: Date.UTC(2026, 0),
+    yardsCompleted: 30,
+    pointsPerYard: 1000,
+  };
+  await saveSampleRun(race.phone.sql, sample);
+  await race.phone.sql.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+  await race.relaunch();
+  return race;
+}

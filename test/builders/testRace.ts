@@ -1,6 +1,5 @@
 import { TIMED_CUE_KINDS } from '../../src/types/cues';
 import { createFakePhone } from '../fakes/fakePhone';
-import { openNodeSqlite } from '../fakes/nodeSqlite';
 import { createNodeClock, settle } from '../fakes/nodeClock';
 import { aFormat, FIRST_BELL_AT } from './records';
 import { createRunner } from './runner';
@@ -22,7 +21,7 @@ function timeOf(ms) {
 export async function launchPhone({ firstBellAt = FIRST_BELL_AT, ...phoneOptions } = {}) {
   const at = (time) => firstBellAt + msOf(time);
   const clock = createNodeClock(at('-4:00'));
-  const phone = createFakePhone({ clock, sql: openNodeSqlite(), ...phoneOptions });
+  const phone = createFakePhone({ clock, ...phoneOptions });
   const runner = createRunner(phone, clock);
 
   const race = {

@@ -40,7 +40,7 @@ async function inspect(file) {
     const metres = route.slice(1).reduce((sum, to, i) => sum + metresBetween(route[i], to), 0);
     alongPointsM += Math.min(metres, live.race.formatSnapshot.yardDistanceM);
   }
-  sql.close();
+  await sql.closeAsync();
   return { integrity, journal, live, alongPointsM };
 }
 

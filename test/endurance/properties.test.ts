@@ -19,7 +19,7 @@ async function replay({ format, deliveries }, downtimes) {
   const [{ id, ...run }] = await loadRuns(phone.sql);
   const yards = (await loadYards(phone.sql, id)).map((yard) => ({ ...yard, raceId: null }));
   const points = await phone.sql.getAllAsync('SELECT * FROM track_points', []);
-  phone.sql.close();
+  await phone.sql.closeAsync();
   return { stored: { run, yards, points }, heard: phone.log.heard };
 }
 

@@ -3,7 +3,6 @@ import { writeSync } from 'node:fs';
 import { fixAt, onLoop } from '../../dev/standIns/course';
 import { aFormat, FIRST_BELL_AT } from '../builders/records';
 import { createFakePhone } from '../fakes/fakePhone';
-import { openNodeSqlite } from '../fakes/nodeSqlite';
 import { createNodeClock } from '../fakes/nodeClock';
 
 const SPEED_MPS = 3;
@@ -11,7 +10,7 @@ const MOST_FIXES = 100_000;
 
 async function main(file, startAt) {
   const clock = createNodeClock(startAt);
-  const phone = createFakePhone({ clock, sql: openNodeSqlite(file) });
+  const phone = createFakePhone({ clock, databaseFile: file });
   const { services } = await phone.launch();
   await services.race.start(aFormat({ yardDistanceM: 800 }), FIRST_BELL_AT);
 

@@ -5,12 +5,13 @@ import { createStandInUploader } from '../../dev/standIns/standInUploader';
 import { createServices, type Services } from '../../src/services/createServices';
 import type { QueuedEvent } from '../../src/types/analytics';
 import type { CueKind } from '../../src/types/cues';
-import type { Clock, Devices, SqlConnection } from '../../src/types/devices';
+import type { Clock, Devices } from '../../src/types/devices';
 import type { SettingsPage } from '../../src/types/permissions';
 import type { EpochMs, Fix } from '../../src/types/race';
 import type { Unit } from '../../src/types/settings';
 import { createFakeAudio } from './fakeAudio';
 import { createFakeCompanions } from './fakeCompanions';
+import { createFakeDisk } from './fakeDisk';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeProcess, type FakeProcess } from './fakeProcess';
 import { settle } from './nodeClock';
@@ -23,7 +24,8 @@ export interface HeardCue {
 
 interface PhoneOptions {
   clock: Pick<Clock, 'now' | 'wakeAt'>;
-  sql: SqlConnection;
+  /** With none, the database is in memory. */
+  databaseFile?: string;
   platform?: 'ios' | 'android';
   utcOffsetMs?: Clock['utcOffsetMs'];
   regionUnit?: Unit;
@@ -45,7 +47,8 @@ export type FakePhone = ReturnType<typeof createFakePhone>;
 
 /** A phone of recording fakes. Its database and booked notifications outlive the app. */
 export function createFakePhone(options: PhoneOptions) {
-  const { sql, platform = 'android', regionUnit = 'km' } = options;
+  const { platform = 'android', regionUnit = 'km' } = options;
+  const disk = createFakeDisk(options.databaseFile);
   let utcOffsetMs = options.utcOffsetMs ?? (() => 0);
   const clock: Clock = { ...options.clock, utcOffsetMs: (at) => utcOffsetMs(at) };
   let process: FakeProcess | undefined;
@@ -83,7 +86,8 @@ export function createFakePhone(options: PhoneOptions) {
     return {
       clock,
       lifecycle,
-      openDatabase: async () => sql,
+      openDatabase: async () => disk.open(),
+      databaseFiles: disk.files,
       location: {
         listen: (listener) => void locationListeners.push(listener),
         start: async () => void (state.isTracking = true),
@@ -130,7 +134,9 @@ export function createFakePhone(options: PhoneOptions) {
     notifications,
     companions,
     files,
-    sql,
+    get sql() {
+      return disk.open();
+    },
     async launch({ inForeground = true, ...launch }: LaunchOptions = {}): Promise<RunningApp> {
       process = createFakeProcess(clock, inForeground);
       const devices = { ...devicesOf(process), ...launch.devices };

@@ -2,7 +2,7 @@ import { Database, type Statement } from 'node-sqlite3-wasm';
 import type { SqlConnection, SqlValue } from '../../src/types/devices';
 
 export interface NodeSqlite extends SqlConnection {
-  close: () => void;
+  isOpen: () => boolean;
 }
 
 /** Real SQLite behind expo-sqlite's calls: in memory, or in a file. */
@@ -14,18 +14,23 @@ export function openNodeSqlite(file = ':memory:'): NodeSqlite {
 
   function execute(sql: string, params: SqlValue[]): unknown[] {
     const statement = statements.get(sql) ?? database.prepare(sql);
-    // A statement that has failed cannot be used again, so it is kept only on success.
-    statements.delete(sql);
-    const rows = statement.all(params);
     statements.set(sql, statement);
-    return rows;
+    try {
+      return statement.all(params);
+    } catch (error) {
+      // A statement that has failed cannot be used again. Finalizing it may throw the same error.
+      statements.delete(sql);
+      statement.finalize();
+      throw error;
+    }
   }
 
   return {
     execAsync: async (sql) => database.exec(sql),
     runAsync: async (sql, params) => execute(sql, params),
     getAllAsync: async <Row>(sql: string, params: SqlValue[]) => execute(sql, params) as Row[],
-    close() {
+    isOpen: () => database.isOpen,
+    async closeAsync() {
       for (const statement of statements.values()) statement.finalize();
       database.close();
     },

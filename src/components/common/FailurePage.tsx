@@ -1,17 +1,29 @@
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import type { LaunchFailure } from '../../stores/launchStore';
+import { space } from '../../theme/measures';
 import EmptyNote from './EmptyNote';
 import Page from './Page';
 import PillButton, { type Action } from './PillButton';
 
 interface FailurePageProps {
   failure: LaunchFailure | 'screen';
-  action: Action | null;
+  action?: Action;
+  lastResort?: Action;
 }
 
-export default function FailurePage({ failure, action }: FailurePageProps) {
+export default function FailurePage({ failure, action, lastResort }: FailurePageProps) {
   return (
-    <Page footer={action && <PillButton look="orange" {...action} />}>
+    <Page
+      footer={
+        action && (
+          <View style={styles.actions}>
+            <PillButton look="orange" {...action} />
+            {lastResort && <PillButton {...lastResort} />}
+          </View>
+        )
+      }
+    >
       <EmptyNote
         icon="warning"
         sentence={t(`common.failure.${failure}.title`)}
@@ -20,3 +32,5 @@ export default function FailurePage({ failure, action }: FailurePageProps) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: space.medium } });

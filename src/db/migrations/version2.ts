@@ -3,6 +3,9 @@ import type { Clock, SqlConnection } from '../../types/devices';
 const NEW_COLUMNS = `
   ALTER TABLE races ADD COLUMN utc_offset_ms INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE races ADD COLUMN is_deleted INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE live_race ADD COLUMN covered_m REAL NOT NULL DEFAULT 0;
+  UPDATE live_race SET covered_m = distance_m FROM yards
+    WHERE yards.race_key = live_race.race_key AND status = 'active';
   ALTER TABLE formats ADD COLUMN unit TEXT CHECK (unit IN ('mi', 'km'));
 `;
 

@@ -44,6 +44,32 @@ test('a database that cannot be opened says so, and can be tried again', async (
   expect(screen.getByText('Next: yard 1')).toBeOnTheScreen();
 });
 
+test.each([
+  [true, 'New race'],
+  [false, 'Start afresh'],
+])('with the question answered %s, "Start afresh" leads to "%s"', async (confirms, label) => {
+  const app = await openCorral();
+  app.kill();
+  jest.spyOn(app.phone.sql, 'getAllAsync').mockRejectedValue(new Error('file is not a database'));
+  await app.launch();
+  app.phone.state.confirms = confirms;
+
+  await tap('Start afresh');
+
+  expect(button(label)).toBeOnTheScreen();
+});
+
+test('a launch that fails for lack of space says so', async () => {
+  const app = await openApp();
+  app.kill();
+
+  await app.launch({
+    devices: { openDatabase: () => Promise.reject(new Error('database or disk is full')) },
+  });
+
+  expect(screen.getByText('Storage is full')).toBeOnTheScreen();
+});
+
 test('a database from a newer version asks for an update', async () => {
   const app = await openApp();
   app.kill();
@@ -79,7 +105,7 @@ test('a screen that throws offers a way back to the race, which has gone on', as
 
   await tap('Back to Loneyard');
 
-  expect(screen.getByLabelText('Yards done: 2')).toBeOnTheScreen();
+  expect(screen.getByText('Next: yard 3')).toBeOnTheScreen();
 });
 
 test('a Race over that keeps throwing leads back to Home', async () => {

@@ -65,6 +65,16 @@ test('Settings says how location is used in the background', async () => {
   expect(screen.getByText(/also when the app is closed or not in use/)).toBeOnTheScreen();
 });
 
+test('"Delete all data" shows that it is working', async () => {
+  const app = await openApp();
+  app.devices.databaseFiles.deleteAll = () => new Promise(() => {});
+  await tap('Settings');
+
+  await tap('Delete all data');
+
+  expect(screen.getByText('Deleting…')).toBeOnTheScreen();
+});
+
 test('"Delete all data" is disabled during a race', async () => {
   await openCorral();
   await tap('Back');

@@ -4,14 +4,14 @@ import { useSlice } from '../../hooks/useSlice';
 import { t } from '../../i18n';
 
 export default function UnsavedNotice() {
-  const isUnsaved = useSlice(useServices().stores.saves, (saves) => saves.hasUnsavedChanges);
-  if (!isUnsaved) return null;
+  const failure = useSlice(useServices().stores.saves, (saves) => saves.failure);
+  if (!failure) return null;
   return (
     <Banner
       icon="save"
       tone="warning"
       title={t('common.unsaved.title')}
-      detail={t('common.unsaved.detail')}
+      detail={t(`common.unsaved.${failure}`)}
     />
   );
 }

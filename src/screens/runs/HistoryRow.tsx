@@ -12,12 +12,12 @@ interface HistoryRowProps {
 }
 
 export default function HistoryRow({ run, isPinned = false, onOpen }: HistoryRowProps) {
-  const { history, dialogs } = useServices();
+  const { deleter, dialogs } = useServices();
   const { start, distance, summary } = useRunWords(run, { asBest: isPinned });
 
   async function confirmDelete(): Promise<void> {
     const question = t('runs.delete', { returnObjects: true, summary });
-    if (await dialogs.confirm(question)) await history.remove(run);
+    if (await dialogs.confirm(question)) await deleter.deleteRun(run);
   }
 
   return (

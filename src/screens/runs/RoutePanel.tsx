@@ -18,6 +18,7 @@ export default function RoutePanel({ runId, yardsStarted }: RoutePanelProps) {
   const palette = usePalette();
   const route = useLoaded(history.loadRoute, runId);
 
+  if (route.status === 'unsaved') return null;
   if (route.status === 'loading') {
     return (
       <Card style={styles.square}>

@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { endingOf } from '../../race/results';
 import { space } from '../../theme/measures';
 import { formatLine, runDateText, startTimeText } from '../../utils/runText';
+import UnsavedNotice from '../notices/UnsavedNotice';
 import RoutePanel from './RoutePanel';
 import RunActions from './RunActions';
 
@@ -40,6 +41,7 @@ export default function RunDetailScreen({ navigation, route }: ScreenProps<'RunD
           renderItem={({ item }) => <YardRow run={run} yard={item} unit={unit} />}
           ListHeaderComponent={
             <View style={styles.summary}>
+              {yards.status === 'unsaved' && <UnsavedNotice />}
               <View>
                 <AppText variant="strong" centred>
                   {run.formatSnapshot.name}

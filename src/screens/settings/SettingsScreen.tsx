@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
 import type { IconName } from '../../components/common/Icon';
@@ -21,10 +23,14 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
   const { stores, settings, cues, eraser, dialogs, phoneInfo } = useServices();
   const current = useSlice(stores.settings, (state) => state);
   const isRacing = useSlice(stores.race, ({ live }) => isRaceUnderWay(live));
+  const [isDeleting, setIsDeleting] = useState(false);
 
   async function confirmDeleteAll(): Promise<void> {
     const question = t('settings.confirmDelete', { returnObjects: true });
-    if (await dialogs.confirm(question)) await eraser.deleteAllData();
+    if (!(await dialogs.confirm(question))) return;
+    setIsDeleting(true);
+    await eraser.deleteAllData();
+    setIsDeleting(false);
   }
 
   const switchFor = (name: 'voice' | 'haptics' | 'analytics', icon: IconName) => (
@@ -72,13 +78,14 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
         {switchFor('analytics', 'stats-chart')}
         <Tappable
           label={t('settings.deleteAll')}
-          disabled={isRacing}
+          disabled={isRacing || isDeleting}
           onPress={() => void confirmDeleteAll()}
         >
           <IconRow
             icon="trash"
             tone="error"
-            title={t('settings.deleteAll')}
+            title={t(isDeleting ? 'settings.deleting' : 'settings.deleteAll')}
+            control={isDeleting && <ActivityIndicator />}
             detail={isRacing ? t('settings.notDuringRace') : undefined}
           />
         </Tappable>

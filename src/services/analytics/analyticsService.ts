@@ -9,7 +9,7 @@ import type { UsageEvent } from '../../types/analytics';
 import type { Devices } from '../../types/devices';
 import type { Race, Run } from '../../types/race';
 import { attempt } from '../attempt';
-import type { Storage } from '../storage/saveService';
+import type { Storage } from '../storage/storage';
 
 export interface AnalyticsService {
   /** Does nothing unless the runner has turned analytics on. */

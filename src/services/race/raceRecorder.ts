@@ -1,7 +1,7 @@
-import { saveRaceChanges, type RaceChanges } from '../../db/liveRace';
+import { isWorthSaving, saveRaceChanges, type RaceChanges } from '../../db/liveRace';
 import type { LiveRace } from '../../race/liveRace';
 import type { TrackPoint, Yard } from '../../types/race';
-import type { Storage } from '../storage/saveService';
+import type { Storage } from '../storage/storage';
 
 const MOST_POINTS_PER_WRITE = 1000;
 
@@ -17,21 +17,23 @@ export function createRaceRecorder({ database, saves }: Storage, first: LiveRace
   const waitingYards: Yard[] = [];
   const waitingPoints: TrackPoint[] = [];
   let latest = first;
-  let written: LiveRace | null = null;
+  let saved: LiveRace | null = null;
   let isWriteQueued = false;
 
-  async function writeNext(): Promise<void> {
-    const live = latest;
-    const doneYards = [...waitingYards];
+  function nextChanges(): RaceChanges {
     const points = waitingPoints.slice(0, MOST_POINTS_PER_WRITE);
-    await database.write((sql) => saveRaceChanges(sql, { live, doneYards, points }));
-    written = live;
-    waitingYards.splice(0, doneYards.length);
-    waitingPoints.splice(0, points.length);
+    return { live: latest, doneYards: [...waitingYards], points };
+  }
+
+  async function write(changes: RaceChanges): Promise<void> {
+    await database.write((sql) => saveRaceChanges(sql, changes, saved));
+    saved = changes.live;
+    waitingYards.splice(0, changes.doneYards.length);
+    waitingPoints.splice(0, changes.points.length);
   }
 
   async function writeAll(): Promise<void> {
-    while (written !== latest || waitingPoints.length > 0) await writeNext();
+    while (isWorthSaving(nextChanges(), saved)) await write(nextChanges());
     isWriteQueued = false;
   }
 
@@ -40,9 +42,9 @@ export function createRaceRecorder({ database, saves }: Storage, first: LiveRace
       latest = live;
       waitingYards.push(...doneYards);
       waitingPoints.push(...points);
-      if (isWriteQueued) return;
+      if (isWriteQueued || !isWorthSaving(nextChanges(), saved)) return;
       isWriteQueued = true;
-      void saves.keepTrying(writeAll);
+      saves.saveRace(live.race.id, writeAll);
     },
   };
 }

@@ -18,7 +18,7 @@ import type { EpochMs, Fix, Format } from '../../types/race';
 import { createAlarm } from '../alarm';
 import type { RaceEvents } from '../raceEvents';
 import type { PermissionService } from '../setup/permissionService';
-import type { Storage } from '../storage/saveService';
+import type { Storage } from '../storage/storage';
 import { createRaceRecorder, type RaceRecorder } from './raceRecorder';
 
 export interface RaceService {

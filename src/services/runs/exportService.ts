@@ -5,12 +5,13 @@ import { createFitWriter } from '../../export/fit';
 import { createGpxWriter } from '../../export/gpx';
 import { t } from '../../i18n';
 import type { Stores } from '../../stores/createStores';
+import { isInHistory } from '../../stores/historyStore';
 import type { Devices } from '../../types/devices';
 import type { Run } from '../../types/race';
 import type { OpenFile, ViewRef } from '../../types/sharing';
 import type { AnalyticsService } from '../analytics/analyticsService';
-import { attempt } from '../attempt';
-import type { Storage } from '../storage/saveService';
+import type { Storage } from '../storage/storage';
+import { failureOf, withAdvice } from '../storage/storageFailure';
 import { transferRun, type OnProgress } from './transferRun';
 
 const MIME_TYPES = { gpx: 'application/gpx+xml', fit: 'application/vnd.ant.fit', png: 'image/png' };
@@ -27,14 +28,15 @@ export interface ExportService {
 export function createExportService(
   { files, sharing, snapshots, toasts }: Devices,
   stores: Stores,
-  { database, saves }: Storage,
+  { database, saves, withWholeRuns }: Storage,
   analytics: AnalyticsService,
 ): ExportService {
-  async function writeAndShare(
+  /** Resolves to the file's address. */
+  async function writeFile(
     run: Run,
     kind: FileKind,
     fill: (file: OpenFile) => Promise<void>,
-  ): Promise<void> {
+  ): Promise<string> {
     const file = files.create(fileNameOf(run, kind));
     try {
       await fill(file);
@@ -43,19 +45,26 @@ export function createExportService(
       file.discard();
       throw error;
     }
-    analytics.track({ name: 'runShared', kind });
-    await sharing.share(file.uri, MIME_TYPES[kind]);
+    return file.uri;
   }
 
-  async function exportTrack(run: Run, kind: TrackKind, onProgress: OnProgress): Promise<void> {
-    if (!(await saves.flush())) return toasts.show('error', t('runs.export.unsaved'));
-    const recordCount = await database.run((sql) => countRouteSeconds(sql, run.id));
-    if (recordCount === 0) return toasts.show('error', t('runs.export.nothing'));
-
+  async function writeTrack(
+    run: Run,
+    kind: TrackKind,
+    onProgress: OnProgress,
+  ): Promise<string | null> {
     const yards = await database.run((sql) => loadYards(sql, run.id));
+    let recordCount = 0;
+    for (const yard of yards)
+      recordCount += await database.run((sql) => countRouteSeconds(sql, yard));
+    if (recordCount === 0) {
+      toasts.show('error', t('runs.export.nothing'));
+      return null;
+    }
+
     const contents = { yardCount: yards.length, recordCount };
     const writer = kind === 'gpx' ? createGpxWriter(run) : createFitWriter(run, contents);
-    await writeAndShare(run, kind, async (file) => {
+    return writeFile(run, kind, async (file) => {
       file.write(writer.begin());
       for (const yard of yards) {
         const points = await database.run((sql) => loadRoutePoints(sql, yard));
@@ -66,19 +75,34 @@ export function createExportService(
     });
   }
 
-  function exportOrReport(run: Run, work: (onProgress: OnProgress) => Promise<void>) {
+  function share(
+    run: Run,
+    kind: FileKind,
+    write: (onProgress: OnProgress) => Promise<string | null>,
+  ): Promise<void> {
+    async function writeAndShare(onProgress: OnProgress): Promise<void> {
+      // The card is drawn from memory.
+      const unsaved = kind !== 'png' && (await saves.flushRace(run.id));
+      if (unsaved) return toasts.show('error', withAdvice(t('runs.unsaved'), unsaved));
+
+      const uri = await withWholeRuns(() => write(onProgress));
+      // The runner may have deleted the run meanwhile.
+      if (!uri || !isInHistory(stores, run)) return;
+      analytics.track({ name: 'runShared', kind });
+      await sharing.share(uri, MIME_TYPES[kind]);
+    }
+
     return transferRun(stores, run, 'file', async (onProgress) => {
-      const isExported = await attempt('export', () => work(onProgress));
-      if (!isExported) toasts.show('error', t('runs.export.failed'));
+      const failure = await failureOf('export', () => writeAndShare(onProgress));
+      if (failure) toasts.show('error', withAdvice(t('runs.export.failed'), failure));
     });
   }
 
   return {
-    shareTrack: (run, kind) =>
-      exportOrReport(run, (onProgress) => exportTrack(run, kind, onProgress)),
+    shareTrack: (run, kind) => share(run, kind, (onProgress) => writeTrack(run, kind, onProgress)),
     shareCard: (run, card) =>
-      exportOrReport(run, () =>
-        writeAndShare(run, 'png', async (file) => file.write(await snapshots.capturePng(card))),
+      share(run, 'png', () =>
+        writeFile(run, 'png', async (file) => file.write(await snapshots.capturePng(card))),
       ),
   };
 }

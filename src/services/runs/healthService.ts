@@ -5,9 +5,9 @@ import { t } from '../../i18n';
 import type { Stores } from '../../stores/createStores';
 import type { Devices } from '../../types/devices';
 import type { Run } from '../../types/race';
-import { createQueue } from '../../utils/queue';
 import { attempt } from '../attempt';
-import type { Storage } from '../storage/saveService';
+import type { Storage } from '../storage/storage';
+import { withAdvice } from '../storage/storageFailure';
 import { transferRun, type OnProgress } from './transferRun';
 
 export interface HealthService {
@@ -19,11 +19,8 @@ export interface HealthService {
 export function createHealthService(
   { clock, health, toasts }: Devices,
   stores: Stores,
-  { database, saves }: Storage,
+  { database, saves, withWholeRuns }: Storage,
 ): HealthService {
-  // The device builds one workout at a time.
-  const inOrder = createQueue();
-
   async function write(run: Run, workouts: Workout[], onProgress: OnProgress): Promise<void> {
     const yardCount = workouts.flatMap(({ yards }) => yards).length;
     for (const { outline, yards } of workouts) {
@@ -37,16 +34,15 @@ export function createHealthService(
     }
   }
 
-  async function markSaved({ id }: Run): Promise<void> {
+  function markSaved({ id }: Run): void {
     const healthSavedAt = clock.now();
     stores.history.setState(({ runs }) => ({
       runs: runs.map((run) => (run.id === id ? { ...run, healthSavedAt } : run)),
     }));
-    await saves.save((sql) => markSavedToHealth(sql, id, healthSavedAt));
+    void saves.save((sql) => markSavedToHealth(sql, id, healthSavedAt));
   }
 
   async function save(run: Run, onProgress: OnProgress): Promise<void> {
-    if (!(await saves.flush())) return toasts.show('error', t('companions.health.notStored'));
     const yards = await database.run((sql) => loadYards(sql, run.id));
     // With the time as its version, each save replaces whatever an earlier one left in Health.
     const workouts = workoutsOf(run, yards, Math.floor(clock.now()));
@@ -55,7 +51,7 @@ export function createHealthService(
     if (!isAllowed) return toasts.show('error', t('companions.health.refused'));
 
     await write(run, workouts, onProgress);
-    await markSaved(run);
+    markSaved(run);
     toasts.show('success', t('companions.health.saved', { count: workouts.length }));
   }
 
@@ -68,8 +64,10 @@ export function createHealthService(
   return {
     isAvailable: health.isAvailable,
     save: (run) =>
-      transferRun(stores, run, 'health', (onProgress) =>
-        inOrder(() => saveOrReport(run, onProgress)),
-      ),
+      transferRun(stores, run, 'health', async (onProgress) => {
+        const failure = await saves.flushRace(run.id);
+        if (failure) return toasts.show('error', withAdvice(t('runs.unsaved'), failure));
+        await withWholeRuns(() => saveOrReport(run, onProgress));
+      }),
   };
 }

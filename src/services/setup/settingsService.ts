@@ -4,8 +4,8 @@ import type { Settings } from '../../types/settings';
 import type { SaveService } from '../storage/saveService';
 
 export interface SettingsService {
-  /** With nothing stored, this is a first launch: it saves the defaults, to keep their installId. */
-  restore: (stored: Settings | null) => void;
+  /** Saves them as they stand. */
+  save: () => Promise<boolean>;
   change: (changes: Partial<Settings>) => void;
 }
 
@@ -14,19 +14,16 @@ export function createSettingsService(
   saves: SaveService,
   onChanged: (changes: Partial<Settings>) => void,
 ): SettingsService {
-  function save(): void {
+  function save(): Promise<boolean> {
     const settings = stores.settings.getState();
-    void saves.save((sql) => saveSettings(sql, settings));
+    return saves.save((sql) => saveSettings(sql, settings));
   }
 
   return {
-    restore(stored) {
-      if (stored) stores.settings.setState(stored);
-      else save();
-    },
+    save,
     change(changes) {
       stores.settings.setState(changes);
-      save();
+      void save();
       onChanged(changes);
     },
   };

@@ -1,41 +1,62 @@
-import { deleteAllRecords, scrubFiles } from '../../db/erase';
-import { saveSettings } from '../../db/settings';
 import { t } from '../../i18n';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
 import { freshSettings } from '../../stores/settingsStore';
 import type { Devices } from '../../types/devices';
 import { attempt } from '../attempt';
-import type { Storage } from './saveService';
+import type { RaceService } from '../race/raceService';
+import type { SettingsService } from '../setup/settingsService';
+import type { Storage } from './storage';
 
 export interface EraseService {
   /** Leaves the app as a fresh install, with a new installId. Does nothing during a race. */
   deleteAllData: () => Promise<void>;
 }
 
+interface Helpers {
+  storage: Storage;
+  race: RaceService;
+  settings: SettingsService;
+}
+
 export function createEraseService(
-  { files, phoneInfo, toasts }: Devices,
+  { databaseFiles, files, phoneInfo, toasts }: Devices,
   stores: Stores,
-  { database, saves }: Storage,
+  { storage: { database, saves, withWholeRuns }, race, settings }: Helpers,
 ): EraseService {
-  async function erase(): Promise<void> {
-    const settings = freshSettings(phoneInfo);
-    files.deleteAll();
-    await saves.supersede(async (sql) => {
-      await deleteAllRecords(sql);
-      await saveSettings(sql, settings);
-    });
+  /** Returns a way to undo it. */
+  function emptyStores(): () => void {
+    const history = stores.history.getState();
+    const format = stores.format.getState();
+    const oldSettings = stores.settings.getState();
     stores.history.setState({ runs: [] });
     stores.format.setState({ defaultFormat: null });
-    stores.settings.setState(settings);
-    await database.run(scrubFiles);
+    stores.settings.setState(freshSettings(phoneInfo));
+    return () => {
+      stores.history.setState(history);
+      stores.format.setState(format);
+      stores.settings.setState(oldSettings);
+    };
   }
 
-  return {
-    async deleteAllData() {
-      if (raceUnderWay(stores)) return;
-      if (await attempt('delete all data', erase)) toasts.show('success', t('settings.deleted'));
-      else toasts.show('error', t('settings.deleteFailed'));
-    },
-  };
+  async function deleteFiles(): Promise<void> {
+    files.deleteAll();
+    await database.whileClosed(databaseFiles.deleteAll);
+  }
+
+  async function deleteAllData(): Promise<void> {
+    if (raceUnderWay(stores)) return;
+    race.close();
+    // The stores go first, so that whatever the runner does next belongs to the new database.
+    const refillStores = emptyStores();
+    if (await attempt('delete all data', () => saves.supersede(() => withWholeRuns(deleteFiles)))) {
+      await settings.save();
+      toasts.show('success', t('settings.deleted'));
+    } else {
+      refillStores();
+      toasts.show('error', t('settings.deleteFailed'));
+    }
+  }
+
+  return { deleteAllData };
 }

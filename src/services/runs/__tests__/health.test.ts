@@ -216,7 +216,7 @@ describe('nothing is saved, and a toast says why,', () => {
 
     await save(race);
 
-    expectNotSaved(race, "isn't fully stored");
+    expectNotSaved(race, "isn't saved yet");
   });
 
   test('when the run has no points', async () => {

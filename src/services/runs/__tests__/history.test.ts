@@ -1,11 +1,9 @@
 import { sampleTrail, saveSampleRun } from '../../../../dev/standIns/sampleRun';
-import { phoneWithRuns } from '../../../../test/builders/pastRuns';
-import { launchPhone, muteWarnings } from '../../../../test/builders/testRace';
+import { phoneWithRuns, runsOf } from '../../../../test/builders/pastRuns';
+import { launchPhone, startRace } from '../../../../test/builders/testRace';
 import { metresBetween } from '../../../race/distance/geodesic';
+import { HOUR_MS } from '../../../utils/time';
 
-muteWarnings();
-
-const runsOf = (race) => race.services.stores.history.getState().runs;
 const lengthOf = (line) =>
   line.slice(1).reduce((sum, to, i) => sum + metresBetween(line[i], to), 0);
 
@@ -17,31 +15,28 @@ test('runs are newest first', async () => {
   ]);
 });
 
-test('a deleted run is still gone at the next launch', async () => {
-  const race = await phoneWithRuns([3, 5]);
+test.each(['{"name":', 'null', '{}'])(
+  'a run whose format reads %s hides no other run',
+  async (json) => {
+    const race = await phoneWithRuns([3, 5]);
+    await race.phone.sql.runAsync("UPDATE races SET format_snapshot = ? WHERE id = 'run-1'", [
+      json,
+    ]);
 
-  await race.services.history.remove(runsOf(race)[0]);
+    await race.relaunch();
+
+    expect(runsOf(race)).toMatchObject([{ id: 'run-2' }]);
+  },
+);
+
+test('a run keeps the time zone of its first bell', async () => {
+  const race = await startRace({ utcOffsetMs: () => 13 * HOUR_MS });
+  await race.standUntil('5:00');
+  race.phone.changeZone(0);
+
   await race.relaunch();
 
-  expect(runsOf(race)).toMatchObject([{ yardsCompleted: 3 }]);
-});
-
-test('a deleted run leaves the list without waiting for the disk', async () => {
-  const race = await phoneWithRuns([3]);
-  jest.spyOn(race.phone.sql, 'runAsync').mockReturnValue(new Promise(() => {}));
-
-  void race.services.history.remove(runsOf(race)[0]);
-
-  expect(runsOf(race)).toEqual([]);
-});
-
-test('a run that could not be deleted returns to its place', async () => {
-  const race = await phoneWithRuns([3, 5]);
-  jest.spyOn(race.phone.sql, 'runAsync').mockRejectedValue(new Error('I/O'));
-
-  await race.services.history.remove(runsOf(race)[0]);
-
-  expect(runsOf(race).map(({ id }) => id)).toEqual(['run-2', 'run-1']);
+  expect(runsOf(race)).toMatchObject([{ utcOffsetMs: 13 * HOUR_MS }]);
 });
 
 describe('the route of 120 yards', () => {
