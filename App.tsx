@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ToastHost from './src/components/common/ToastHost';
 import { ServicesContext } from './src/hooks/useServices';
@@ -12,8 +13,11 @@ export default function App({ services }: { services: Services }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <StatusBar style="auto" />
-          <LaunchGate />
-          <ToastHost />
+          <KeyboardProvider preload={false}>
+            <ToastHost>
+              <LaunchGate />
+            </ToastHost>
+          </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

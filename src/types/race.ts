@@ -1,3 +1,5 @@
+import type { Unit } from './settings';
+
 /** Milliseconds since 1970 UTC. Every instant in the app is one, so no time zone moves a bell. */
 export type EpochMs = number;
 
@@ -7,6 +9,8 @@ export interface Format {
   id: string;
   name: string;
   yardDistanceM: number;
+  /** What the form showed the distance in. Formats from version 1 have none. */
+  unit?: Unit;
   intervalSec: number;
   courseType: CourseType;
   isDefault: boolean;

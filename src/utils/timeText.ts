@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { EpochMs } from '../types/race';
+import type { EpochMs, Format } from '../types/race';
 import type { Unit } from '../types/settings';
 import { METRES_PER_UNIT } from './distanceText';
 
@@ -19,6 +19,14 @@ export function timeLeftText(ms: number): string {
 /** The time for one mile or kilometre. */
 export function paceText(speedMps: number | null, unit: Unit): string {
   return speedMps ? secondsText(Math.round(METRES_PER_UNIT[unit] / speedMps)) : DASH;
+}
+
+/** The slowest pace, in whole seconds, that ends a yard before its cutoff. */
+export function slowestPaceText(
+  { yardDistanceM, intervalSec }: Pick<Format, 'yardDistanceM' | 'intervalSec'>,
+  unit: Unit,
+): string {
+  return secondsText(Math.ceil((intervalSec * METRES_PER_UNIT[unit]) / yardDistanceM) - 1);
 }
 
 /** With seconds only if it has any. On a 12-hour clock, the unit is AM or PM. */

@@ -6,6 +6,7 @@ test('the default is the classic format', () => {
   expect(parse('').format).toEqual({
     name: 'Replay',
     yardDistanceM: 6706,
+    unit: 'km',
     intervalSec: 3600,
     courseType: 'loop',
   });

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -15,23 +15,20 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconLabel from '../common/IconLabel';
 
-interface FieldPanelProps extends Omit<TextInputProps, 'onFocus'> {
+interface FieldPanelProps extends TextInputProps {
   label: string;
   problem: string | null;
-  /** Given the panel's distance from the top of the page. */
-  onFocus: (top: number) => void;
   unit?: ReactNode;
 }
 
-export default function FieldPanel({ label, problem, onFocus, unit, ...input }: FieldPanelProps) {
+export default function FieldPanel({ label, problem, unit, ...input }: FieldPanelProps) {
   const palette = usePalette();
   const styles = useStyles(stylesFor);
   const flexBasis = 96 * useWindowDimensions().fontScale;
-  const top = useRef(0);
   useAnnouncement(problem);
 
   return (
-    <Card style={styles.panel} onLayout={(event) => (top.current = event.nativeEvent.layout.y)}>
+    <Card style={styles.panel}>
       <AppText variant="section" tone="quiet">
         {label}
       </AppText>
@@ -42,7 +39,6 @@ export default function FieldPanel({ label, problem, onFocus, unit, ...input }: 
           selectionColor={palette.buttonFill}
           returnKeyType="done"
           style={[styles.input, { flexBasis }, problem !== null && styles.wrong]}
-          onFocus={() => onFocus(top.current)}
           {...input}
         />
         {unit}

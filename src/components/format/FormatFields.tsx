@@ -1,28 +1,42 @@
+import { useState } from 'react';
+import { t } from '../../i18n';
+import {
+  isUnfinishable,
+  nameOf,
+  withDistanceText,
+  withUnit,
+  type FormatDraft,
+  type FormatField,
+} from '../../race/formatDraft';
 import AppText from '../common/AppText';
+import Banner from '../common/Banner';
 import UnitSwitch from '../common/UnitSwitch';
 import CourseTiles from './CourseTiles';
 import FieldPanel from './FieldPanel';
-import { t } from '../../i18n';
-import { withDistanceText, withUnit, type FormatDraft } from '../../race/formatDraft';
 import { problemMessages } from './problemMessages';
 
 interface FormatFieldsProps {
   draft: FormatDraft;
   onChange: (draft: FormatDraft) => void;
-  onFocus: (top: number) => void;
 }
 
-export default function FormatFields({ draft, onChange, onFocus }: FormatFieldsProps) {
-  const problems = problemMessages(draft);
+export default function FormatFields({ draft, onChange }: FormatFieldsProps) {
+  const [typedIn, setTypedIn] = useState(new Set<FormatField>());
+  const problems = problemMessages(draft, typedIn);
+
+  function type(field: FormatField, next: FormatDraft): void {
+    setTypedIn(new Set(typedIn).add(field));
+    onChange(next);
+  }
+
   return (
     <>
       <FieldPanel
         label={t('format.name')}
-        value={draft.name}
+        value={nameOf(draft)}
         problem={problems.name}
         autoCapitalize="sentences"
-        onFocus={onFocus}
-        onChangeText={(name) => onChange({ ...draft, name })}
+        onChangeText={(name) => type('name', { ...draft, name })}
       />
       <FieldPanel
         label={t('format.distance')}
@@ -32,8 +46,7 @@ export default function FormatFields({ draft, onChange, onFocus }: FormatFieldsP
         unit={
           <UnitSwitch chosen={draft.unit} onChoose={(unit) => onChange(withUnit(draft, unit))} />
         }
-        onFocus={onFocus}
-        onChangeText={(text) => onChange(withDistanceText(draft, text))}
+        onChangeText={(text) => type('distance', withDistanceText(draft, text))}
       />
       <FieldPanel
         label={t('format.interval')}
@@ -45,9 +58,15 @@ export default function FormatFields({ draft, onChange, onFocus }: FormatFieldsP
             {t('format.minutes')}
           </AppText>
         }
-        onFocus={onFocus}
-        onChangeText={(intervalText) => onChange({ ...draft, intervalText })}
+        onChangeText={(intervalText) => type('interval', { ...draft, intervalText })}
       />
+      {isUnfinishable(draft) && (
+        <Banner
+          icon="warning"
+          tone="warning"
+          {...t('format.unfinishable', { returnObjects: true })}
+        />
+      )}
       <CourseTiles
         chosen={draft.courseType}
         onChoose={(courseType) => onChange({ ...draft, courseType })}

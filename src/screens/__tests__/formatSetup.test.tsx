@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { AccessibilityInfo } from 'react-native';
 import { button, openApp, tap, type } from '../../../test/builders/testApp';
@@ -21,10 +21,49 @@ test('Classic shows 4.167 in miles', async () => {
   expect(screen.getByRole('radio', { name: 'Miles' })).toBeChecked();
 });
 
-test("the slowest pace that works is shown, in the runner's own unit", async () => {
+test.each([
+  ['Miles', '14:23 /mi'],
+  ['Kilometres', '8:56 /km'],
+])('in %s, the slowest pace that finishes Classic is %s', async (unit, pace) => {
   await tap('Classic');
 
-  expect(screen.getByLabelText('Slowest pace: 8:57 /km')).toBeOnTheScreen();
+  await tap(unit, 'radio');
+
+  expect(screen.getByLabelText(`Slowest pace: ${pace}`)).toBeOnTheScreen();
+});
+
+test('100 km in 5 minutes is said to be beyond anybody', async () => {
+  await type('Yard distance', '100');
+  await type('Interval', '5');
+
+  expect(screen.getByText('Nobody can finish this yard')).toBeOnTheScreen();
+});
+
+test('the form advises a course longer than the yard', () => {
+  expect(screen.getByText(/about 2% longer/)).toBeOnTheScreen();
+});
+
+test('each of two cleared fields has its error', async () => {
+  await tap('Classic');
+
+  await type('Yard distance', '');
+  await type('Interval', '');
+
+  expect(screen.getAllByText(/^(Yard distance|Interval) must be/)).toHaveLength(2);
+});
+
+test('1 km, saved with Units on miles, reopens as 1 km', async () => {
+  await act(async () => app.services.settings.change({ unit: 'mi' }));
+  await tap('Classic');
+  await tap('Kilometres', 'radio');
+  await type('Yard distance', '1');
+  await tap('Save');
+
+  app.kill();
+  await app.launch();
+  await tap('New race');
+
+  expect(screen.getByLabelText('Yard distance')).toHaveDisplayValue('1');
 });
 
 test("the first bell's time is shown", async () => {
@@ -107,4 +146,22 @@ test('Back leaves once the runner agrees to discard', async () => {
   await tap('Back');
 
   expect(button('New race')).toBeOnTheScreen();
+});
+
+test('tapping the course that is already chosen leaves nothing to discard', async () => {
+  await tap('Loop', 'radio');
+
+  await tap('Back');
+
+  expect(app.phone.log.questions).toEqual([]);
+});
+
+test('a saved form leaves nothing to discard', async () => {
+  await tap('Classic');
+  await type('Yard distance', '0,2');
+  await tap('Save');
+
+  await tap('Back');
+
+  expect(app.phone.log.questions).toEqual([]);
 });

@@ -5,10 +5,9 @@ import { useEverySecond } from '../../hooks/useEverySecond';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { FormatValues } from '../../race/formatDraft';
-import { slowestSpeedMps } from '../../race/outlook';
 import { firstBellAfter } from '../../race/schedule';
 import type { Unit } from '../../types/settings';
-import { DASH, paceText, timeOfDay } from '../../utils/timeText';
+import { DASH, slowestPaceText, timeOfDay } from '../../utils/timeText';
 
 interface FormatOutlookProps {
   format: FormatValues | null;
@@ -29,7 +28,7 @@ export default function FormatOutlook({ format, unit }: FormatOutlookProps) {
       <Figure label={t('format.firstBell')} {...firstBell} />
       <Figure
         label={t('format.slowestPace')}
-        value={paceText(format && slowestSpeedMps(format), unit)}
+        value={format ? slowestPaceText(format, unit) : DASH}
         unit={`/${unit}`}
       />
     </FigureGrid>

@@ -6,19 +6,12 @@ import PillButton from '../../components/common/PillButton';
 import SideBySide from '../../components/common/SideBySide';
 import TopBar from '../../components/common/TopBar';
 import FormatFields from '../../components/format/FormatFields';
-import { useFieldReveal } from '../../hooks/useFieldReveal';
 import { useServices } from '../../hooks/useServices';
 import { useStartRace } from '../../hooks/useStartRace';
 import { useUnit } from '../../hooks/useUnit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  draftOf,
-  emptyDraft,
-  valuesOf,
-  withClassic,
-  type FormatDraft,
-} from '../../race/formatDraft';
+import { draftOf, emptyDraft, looksTheSame, valuesOf, withClassic } from '../../race/formatDraft';
 import { isAllGranted } from '../../race/readiness';
 import UnsavedNotice from '../notices/UnsavedNotice';
 import FormatOutlook from './FormatOutlook';
@@ -27,15 +20,14 @@ export default function FormatSetupScreen({ navigation }: ScreenProps<'FormatSet
   const { stores, formats, permissions, toasts, dialogs } = useServices();
   const startRace = useStartRace();
   const unit = useUnit();
-  const { scrollRef, reveal } = useFieldReveal();
-  const [isEdited, setIsEdited] = useState(false);
-  const [draft, setDraft] = useState(() => {
+  const [savedDraft, setSavedDraft] = useState(() => {
     const { defaultFormat } = stores.format.getState();
-    return defaultFormat ? draftOf(defaultFormat, unit) : emptyDraft(unit);
+    return defaultFormat ? draftOf(defaultFormat, defaultFormat.unit ?? unit) : emptyDraft(unit);
   });
+  const [draft, setDraft] = useState(savedDraft);
   const format = valuesOf(draft);
 
-  usePreventRemove(isEdited, ({ data }) => {
+  usePreventRemove(!looksTheSame(draft, savedDraft), ({ data }) => {
     // Only Start resets the stack, and it has saved the draft.
     if (data.action.type === 'RESET') return navigation.dispatch(data.action);
     void dialogs.confirm(t('format.discard', { returnObjects: true })).then((isConfirmed) => {
@@ -43,14 +35,12 @@ export default function FormatSetupScreen({ navigation }: ScreenProps<'FormatSet
     });
   });
 
-  function edit(next: FormatDraft): void {
-    setDraft(next);
-    setIsEdited(true);
-  }
-
   async function saveDraft(): Promise<boolean> {
-    setIsEdited(false);
-    return format !== null && formats.saveAsDefault(format);
+    if (!format) return false;
+    const saved = draftOf(format, draft.unit);
+    setSavedDraft(saved);
+    setDraft(saved);
+    return formats.saveAsDefault(format);
   }
 
   async function save(): Promise<void> {
@@ -66,7 +56,6 @@ export default function FormatSetupScreen({ navigation }: ScreenProps<'FormatSet
 
   return (
     <Page
-      scrollRef={scrollRef}
       top={<TopBar title={t('format.title')} onBack={() => navigation.goBack()} />}
       footer={
         <SideBySide leastWidth={60}>
@@ -91,14 +80,17 @@ export default function FormatSetupScreen({ navigation }: ScreenProps<'FormatSet
           look="outlined"
           icon="flash"
           label={t('format.classic')}
-          onPress={() => edit(withClassic(draft))}
+          onPress={() => setDraft(withClassic(draft))}
         />
         <AppText variant="caption" tone="quiet">
           {t('format.classicHint')}
         </AppText>
       </SideBySide>
-      <FormatFields draft={draft} onChange={edit} onFocus={reveal} />
-      <FormatOutlook format={format} unit={unit} />
+      <FormatFields draft={draft} onChange={setDraft} />
+      <FormatOutlook format={format} unit={draft.unit} />
+      <AppText variant="caption" tone="quiet" centred>
+        {t('format.courseAdvice')}
+      </AppText>
     </Page>
   );
 }

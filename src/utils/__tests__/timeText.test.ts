@@ -1,4 +1,11 @@
-import { DASH, durationText, paceText, timeLeftText, timeOfDay } from '../timeText';
+import {
+  DASH,
+  durationText,
+  paceText,
+  slowestPaceText,
+  timeLeftText,
+  timeOfDay,
+} from '../timeText';
 
 test.each([
   [0, '0:00'],
@@ -22,8 +29,12 @@ test('a pace of 359.6 s a kilometre is 6:00', () => {
   expect(paceText(1000 / 359.6, 'km')).toBe('6:00');
 });
 
-test('the classic format allows 14:24 a mile', () => {
+test('a classic yard in an hour is 14:24 a mile', () => {
   expect(paceText(6706 / 3600, 'mi')).toBe('14:24');
+});
+
+test('the slowest pace for 1 km in 5 minutes is 4:59, since 5:00 misses the cutoff', () => {
+  expect(slowestPaceText({ yardDistanceM: 1000, intervalSec: 300 }, 'km')).toBe('4:59');
 });
 
 test('the pace at a standstill is a dash', () => {
