@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { phoneWithRuns } from '../builders/pastRuns';
 import { readGpx } from '../builders/readers';
-import { button, fire, openApp, openCorral, showApp, tap } from '../builders/testApp';
+import { button, openApp, openCorral, press, showApp, tap } from '../builders/testApp';
 
 test('check 1: on a fresh install, Home shows its empty state and History is empty', async () => {
   await openApp();
@@ -34,7 +34,7 @@ test('check 11: the pinned best is 5 yards, and 3 once that run is deleted', asy
   expect(button(/^Personal best/)).toHaveAccessibleName(/5 yards/);
 
   const [behindPinnedRow] = screen.getAllByText('Delete', { includeHiddenElements: true });
-  await fire(behindPinnedRow, 'press');
+  await press(behindPinnedRow);
 
   expect(button(/^Personal best/)).toHaveAccessibleName(/3 yards/);
 });

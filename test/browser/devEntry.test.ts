@@ -51,7 +51,8 @@ test(
     const errors = [];
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
     page.on('pageerror', (error) => errors.push(error.message));
-    const tap = (name) => page.getByRole('button', { name, exact: true }).click();
+    // Any quicker, and two taps in one place would be a double tap.
+    const tap = (name) => page.getByRole('button', { name, exact: true }).click({ delay: 550 });
     const see = (text) => page.getByText(text, { exact: true }).waitFor();
 
     await page.goto(await serveDevEntry());

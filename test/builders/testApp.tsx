@@ -47,5 +47,13 @@ export async function fire(element, event, ...args) {
   });
 }
 
-export const tap = (name, role = 'button') => fire(screen.getByRole(role, { name }), 'press');
+let touchedAtMs = 0;
+
+/** A tap at a place on the screen, some time after the one before. */
+export function press(element, { afterMs = 1000, pageX = 0, pageY = 0 } = {}) {
+  touchedAtMs += afterMs;
+  return fire(element, 'press', { timeStamp: touchedAtMs, nativeEvent: { pageX, pageY } });
+}
+
+export const tap = (name, role = 'button') => press(screen.getByRole(role, { name }));
 export const type = (label, text) => fire(screen.getByLabelText(label), 'changeText', text);

@@ -33,7 +33,15 @@ export default function PillButton({
 }: PillButtonProps) {
   const styles = useStyles(stylesFor);
   return (
-    <Tappable style={[styles.pill, styles[look], tall && styles.tall]} {...control}>
+    <Tappable
+      style={[
+        styles.pill,
+        styles[look],
+        tall && styles.tall,
+        control.disabled && styles.unavailable,
+      ]}
+      {...control}
+    >
       {icon && <Icon name={icon} tone={LABEL_TONES[look]} />}
       <AppText variant={tall ? 'button' : 'strong'} tone={LABEL_TONES[look]} centred>
         {control.label}
@@ -53,6 +61,7 @@ const stylesFor = (palette: Palette) =>
       borderRadius: radius.pill,
     },
     tall: { minHeight: 56 },
+    unavailable: { opacity: 0.4 },
     orange: { backgroundColor: palette.buttonFill },
     grey: { backgroundColor: palette.raised, borderWidth: 1, borderColor: palette.cardBorder },
     outlined: { borderWidth: 1.5, borderColor: palette.fieldBorder },

@@ -1,23 +1,27 @@
 import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { TOUCH_TARGET } from '../../theme/measures';
+import { actOncePerDoubleTap } from './doubleTap';
 
 interface TappableProps extends PressableProps {
   label: string;
   style?: ViewProps['style'];
+  onPress?: () => void;
 }
 
 /** The base of every control: a role, a label, room for a thumb and a pressed look. */
-export default function Tappable({ label, role = 'button', style, ...props }: TappableProps) {
+export default function Tappable({
+  label,
+  role = 'button',
+  style,
+  onPress,
+  ...props
+}: TappableProps) {
   return (
     <Pressable
       role={role}
       aria-label={label}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        props.disabled && styles.unavailable,
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPress={onPress && ((event) => actOncePerDoubleTap(event, onPress))}
       {...props}
     />
   );
@@ -26,5 +30,4 @@ export default function Tappable({ label, role = 'button', style, ...props }: Ta
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   pressed: { opacity: 0.7 },
-  unavailable: { opacity: 0.4 },
 });

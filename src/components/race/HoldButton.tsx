@@ -10,18 +10,20 @@ interface HoldButtonProps {
   label: string;
   /** Names the action for those who cannot hold. */
   actionLabel: string;
+  onHoldChange: (isHeld: boolean) => void;
   onHeld: () => void;
 }
 
 const HOLD_MS = 1500;
 
-export default function HoldButton({ label, actionLabel, onHeld }: HoldButtonProps) {
+export default function HoldButton({ label, actionLabel, onHoldChange, onHeld }: HoldButtonProps) {
   const styles = useStyles(stylesFor);
   const [held] = useState(() => new Animated.Value(0));
   const width = held.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
 
   // Not onLongPress, which gives up unseen once a gloved thumb has drifted 10 points.
   function fill(): void {
+    onHoldChange(true);
     Animated.timing(held, {
       toValue: 1,
       duration: HOLD_MS,
@@ -30,12 +32,17 @@ export default function HoldButton({ label, actionLabel, onHeld }: HoldButtonPro
     }).start(({ finished }) => finished && onHeld());
   }
 
+  function empty(): void {
+    held.setValue(0);
+    onHoldChange(false);
+  }
+
   return (
     <Tappable
       label={label}
       style={styles.button}
       onPressIn={fill}
-      onPressOut={() => held.setValue(0)}
+      onPressOut={empty}
       accessibilityActions={[{ name: 'activate', label: actionLabel }]}
       onAccessibilityAction={onHeld}
       onAccessibilityTap={onHeld}

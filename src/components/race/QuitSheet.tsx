@@ -10,11 +10,12 @@ import HoldButton from './HoldButton';
 
 interface QuitSheetProps {
   consequence: string;
+  onHoldChange: (isHeld: boolean) => void;
   onQuit: () => void;
   onClose: () => void;
 }
 
-export default function QuitSheet({ consequence, onQuit, onClose }: QuitSheetProps) {
+export default function QuitSheet({ consequence, onHoldChange, onQuit, onClose }: QuitSheetProps) {
   const styles = useStyles(stylesFor);
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -33,6 +34,7 @@ export default function QuitSheet({ consequence, onQuit, onClose }: QuitSheetPro
           <HoldButton
             label={t('race.quit.hold')}
             actionLabel={t('race.quit.action')}
+            onHoldChange={onHoldChange}
             onHeld={onQuit}
           />
           <PillButton look="orange" label={t('race.quit.stay')} onPress={onClose} />

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { button, openApp, tap } from '../../../test/builders/testApp';
+import { button, openApp, showApp, tap } from '../../../test/builders/testApp';
+import { launchPhone, muteWarnings } from '../../../test/builders/testRace';
 
 async function startWith(permissions) {
   const app = await openApp();
@@ -85,4 +86,37 @@ test("a restricted battery's row leads to the battery setting", async () => {
   await tap(/^Unrestricted battery/);
 
   expect(app.phone.log.settingsPages).toEqual(['battery']);
+});
+
+describe('when the permissions cannot be read', () => {
+  let app;
+  let read;
+  muteWarnings();
+
+  beforeEach(async () => {
+    const race = await launchPhone();
+    read = jest.fn().mockRejectedValue(new Error('No answer'));
+    const permissions = { read, request: async () => {} };
+    race.kill();
+    app = await showApp(await race.launch({ devices: { permissions } }));
+    for (const name of ['New race', 'Classic', 'Start']) await tap(name);
+  });
+
+  test('the screen says so', () => {
+    expect(screen.getByText("Permissions can't be read")).toBeOnTheScreen();
+  });
+
+  test('a try that fails again says so', async () => {
+    await tap('Try again');
+
+    expect(app.phone.log.toasts).toEqual([expect.stringContaining("Couldn't read")]);
+  });
+
+  test('a try that works lets the race start', async () => {
+    read.mockResolvedValue(app.phone.state.permissions);
+
+    await tap('Try again');
+
+    expect(button('Start race')).toBeEnabled();
+  });
 });

@@ -61,3 +61,25 @@ test.each([
 
   expect(screen.queryByText('Hold to quit')).toBeNull();
 });
+
+test.each([
+  ['after 10 s', '1:00', '1:10'],
+  ['at a starting bell', '-0:02', '0:00'],
+])('a hold is not cut short %s', async (_when, openedAt, dueAt) => {
+  const app = await openSheetAt(openedAt);
+  await fire(button('Hold to quit'), 'pressIn');
+
+  await app.waitUntil(dueAt);
+
+  expect(await screen.findByText('Race over', {}, { timeout: 10_000 })).toBeOnTheScreen();
+});
+
+test('a sheet whose time is up closes when the thumb lets go', async () => {
+  const app = await openSheetAt('1:00');
+  await fire(button('Hold to quit'), 'pressIn');
+  await app.waitUntil('1:10');
+
+  await fire(button('Hold to quit'), 'pressOut');
+
+  expect(screen.queryByText('Hold to quit')).toBeNull();
+});

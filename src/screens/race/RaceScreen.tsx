@@ -9,6 +9,7 @@ import { isCheckingFinish } from '../../race/phase';
 import { currentYardNumber, hasEnded, type LiveRace } from '../../race/liveRace';
 import CorralScreen from './CorralScreen';
 import LiveProvider from './LiveProvider';
+import QuitSheetHost from './QuitSheetHost';
 import RaceOverScreen from './RaceOverScreen';
 import RunningScreen from './RunningScreen';
 
@@ -39,7 +40,7 @@ function CurrentPhase() {
   useAnnouncement(useLive(phaseAnnouncement));
 
   if (run) return <RaceOverScreen run={run} />;
-  return isResting ? <CorralScreen /> : <RunningScreen />;
+  return <QuitSheetHost>{isResting ? <CorralScreen /> : <RunningScreen />}</QuitSheetHost>;
 }
 
 function phaseAnnouncement(live: LiveRace): string {

@@ -83,7 +83,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
         >
           <IconRow
             icon="trash"
-            tone="error"
+            tone={isRacing ? 'quiet' : 'error'}
             title={t(isDeleting ? 'settings.deleting' : 'settings.deleteAll')}
             control={isDeleting && <ActivityIndicator />}
             detail={isRacing ? t('settings.notDuringRace') : undefined}

@@ -1,4 +1,5 @@
 import AppText from '../../components/common/AppText';
+import EmptyNote from '../../components/common/EmptyNote';
 import Page from '../../components/common/Page';
 import PillButton from '../../components/common/PillButton';
 import RowsCard from '../../components/common/RowsCard';
@@ -25,23 +26,36 @@ export default function PermissionsScreen({ navigation }: ScreenProps<'Permissio
   const { stores, permissions } = useServices();
   const startRace = useStartRace();
   const status = useSlice(stores.permissions, (state) => state.status);
-  const mustAsk = status === null || hasQuestionsToAsk(status);
+  const top = <TopBar title={t('permissions.title')} onBack={() => navigation.goBack()} />;
+  const ask = () => void permissions.request();
 
+  if (!status) {
+    return (
+      <Page
+        top={top}
+        footer={<PillButton look="orange" label={t('common.tryAgain')} onPress={ask} />}
+      >
+        <EmptyNote
+          icon="warning"
+          sentence={t('permissions.unreadable.title')}
+          detail={t('permissions.unreadable.detail')}
+        />
+      </Page>
+    );
+  }
+
+  const mustAsk = hasQuestionsToAsk(status);
   const rows = PERMISSIONS.flatMap((permission) => {
-    const answer = status?.[permission];
+    const answer = status[permission];
     return answer ? [{ permission, status: answer }] : [];
   });
 
   return (
     <Page
-      top={<TopBar title={t('permissions.title')} onBack={() => navigation.goBack()} />}
+      top={top}
       footer={
         mustAsk ? (
-          <PillButton
-            look="orange"
-            label={t('permissions.continue')}
-            onPress={() => void permissions.request()}
-          />
+          <PillButton look="orange" label={t('permissions.continue')} onPress={ask} />
         ) : (
           <PillButton
             look="orange"

@@ -16,21 +16,23 @@ export function createPermissionService(
   { permissions, toasts }: Devices,
   stores: Stores,
 ): PermissionService {
-  async function refresh(): Promise<PermissionStatus | null> {
-    await attempt('read the permissions', async () => {
+  function read(): Promise<boolean> {
+    return attempt('read the permissions', async () => {
       const status = await permissions.read();
       const hasChanged = !shallow(status, stores.permissions.getState().status);
       if (hasChanged) stores.permissions.setState({ status });
     });
-    return stores.permissions.getState().status;
   }
 
   return {
-    refresh,
+    async refresh() {
+      await read();
+      return stores.permissions.getState().status;
+    },
     async request() {
       const wasAsked = await attempt('ask for permissions', permissions.request);
       if (!wasAsked) toasts.show('error', t('permissions.askFailed'));
-      await refresh();
+      if (!(await read())) toasts.show('error', t('permissions.readFailed'));
     },
     async openSettings(page) {
       const hasOpened = await attempt('open settings', () => permissions.openSettings(page));
