@@ -19,6 +19,9 @@ import UnsavedNotice from '../notices/UnsavedNotice';
 import RoutePanel from './RoutePanel';
 import RunActions from './RunActions';
 
+/** Rows are light, so they stay drawn, and no scroll through a long run meets a blank. */
+const SCREENS_OF_ROWS = 201;
+
 export default function RunDetailScreen({ navigation, route }: ScreenProps<'RunDetail'>) {
   const { runId } = route.params;
   const { history, phoneInfo } = useServices();
@@ -35,6 +38,7 @@ export default function RunDetailScreen({ navigation, route }: ScreenProps<'RunD
         <SectionList
           sections={yards.status === 'ready' ? [{ data: yards.value }] : []}
           stickySectionHeadersEnabled
+          windowSize={SCREENS_OF_ROWS}
           renderSectionHeader={() => <YardTableHead />}
           contentContainerStyle={[pageContent, styles.table]}
           keyExtractor={(yard) => String(yard.index)}
@@ -47,8 +51,10 @@ export default function RunDetailScreen({ navigation, route }: ScreenProps<'RunD
                   {run.formatSnapshot.name}
                 </AppText>
                 <AppText variant="caption" tone="quiet" centred>
-                  {startTimeText(run, phoneInfo.uses24HourClock())} ·{' '}
-                  {formatLine(run.formatSnapshot, unit)}
+                  {t('runs.startAndFormat', {
+                    time: startTimeText(run, phoneInfo.uses24HourClock()),
+                    formatLine: formatLine(run.formatSnapshot, unit),
+                  })}
                 </AppText>
               </View>
               <RunOutcome run={run} unit={unit} honour={isBest ? t('common.personalBest') : null} />
