@@ -19,9 +19,9 @@ const GRANTS: Record<Location.PermissionStatus, Grant> = {
   denied: 'denied',
 };
 
-// From Android 13, notifications that were never asked for read the same as refused ones. They
-// count as unasked until this launch has asked.
-let androidHasYetToAsk = Platform.OS === 'android' && Platform.Version >= ANDROID_13;
+// Android reads as refused both notifications that were never asked for and an "Only this time" that
+// has lapsed. They count as unasked until this launch has asked.
+let hasAsked = false;
 
 function grantIf(allowed: boolean): Grant {
   return allowed ? 'granted' : 'denied';
@@ -31,7 +31,9 @@ async function readLocation(): Promise<PermissionStatus['location']> {
   // First, because iOS reports every app as denied while location is switched off.
   if (!(await Location.hasServicesEnabledAsync())) return 'switchedOff';
 
-  const { status, granted, ios, android } = await Location.getForegroundPermissionsAsync();
+  const { status, granted, canAskAgain, ios, android } =
+    await Location.getForegroundPermissionsAsync();
+  if (!granted && canAskAgain && !hasAsked) return 'unasked';
   const isPrecise = ios?.accuracy === 'full' || android?.accuracy === 'fine';
   return granted && !isPrecise ? 'approximate' : GRANTS[status];
 }
@@ -47,7 +49,8 @@ function notificationsGrant({ authorizationStatus, ios }: NotificationSettings):
     return grantIf(ios.sound === IOSNotificationSetting.ENABLED);
   }
   const isUnasked = authorizationStatus === AuthorizationStatus.NOT_DETERMINED;
-  return isUnasked || androidHasYetToAsk ? 'unasked' : 'denied';
+  const androidAsks = Platform.OS === 'android' && Platform.Version >= ANDROID_13;
+  return isUnasked || (androidAsks && !hasAsked) ? 'unasked' : 'denied';
 }
 
 export const permissions: Permissions = {
@@ -70,7 +73,7 @@ export const permissions: Permissions = {
     await Location.requestForegroundPermissionsAsync();
 
     await notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false });
-    androidHasYetToAsk = false;
+    hasAsked = true;
 
     // Last, and not after a refusal: from Android 11 this question leaves the app for Settings,
     // and a runner who never answers it must already have all that a race needs.
