@@ -19,7 +19,8 @@ import { createAlarm } from '../alarm';
 import { attempt } from '../attempt';
 import { createBookingLedger } from './bookingLedger';
 
-const TAKE_OVER_BEFORE_MS = 900;
+/** Time for a late wake-up and a slow booking, at half a second each, and some to spare. */
+const TAKE_OVER_BEFORE_MS = 1500;
 const WAIT_FOR_PLAYBACK_MS = 2000;
 const STILL_RINGING_MS = 10_000;
 
