@@ -38,10 +38,20 @@ export function createBookingSlot({ clock, notifications }: Devices, id: string)
     return !wanted && latestRingAt <= clock.now();
   }
 
+  async function book(backup: BackupBell): Promise<void> {
+    try {
+      await notifications.book(worded(backup));
+    } catch (error) {
+      // A refused move leaves the old booking, which would say that a live app has died.
+      if (backup.kind === 'trackingStopped') await notifications.cancel(id);
+      throw error;
+    }
+  }
+
   async function call(backup: BackupBell | null): Promise<void> {
     unansweredCalls += 1;
     try {
-      await (backup ? notifications.book(worded(backup)) : notifications.cancel(id));
+      await (backup ? book(backup) : notifications.cancel(id));
     } finally {
       unansweredCalls -= 1;
     }
