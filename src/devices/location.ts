@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 import { t } from '../i18n';
 import type { LocationSource } from '../types/devices';
 import type { Fix } from '../types/race';
-import { createQueue } from '../utils/queue';
 
 /** The system keeps this name across launches and updates. */
 const TASK_NAME = 'race-tracking';
@@ -58,9 +57,6 @@ async function holdOneEventOpen(): Promise<void> {
   await new Promise(() => {});
 }
 
-// A stop takes two native calls, and a start that slipped between them would be undone.
-const inOrder = createQueue();
-
 export const location: LocationSource = {
   listen(listener) {
     defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
@@ -74,18 +70,18 @@ export const location: LocationSource = {
   },
 
   start: () =>
-    inOrder(() =>
-      Location.startLocationUpdatesAsync(
-        TASK_NAME,
-        Platform.OS === 'android' ? ANDROID_OPTIONS : IOS_OPTIONS,
-      ),
+    Location.startLocationUpdatesAsync(
+      TASK_NAME,
+      Platform.OS === 'android' ? ANDROID_OPTIONS : IOS_OPTIONS,
     ),
 
-  stop: () =>
-    inOrder(async () => {
-      // Stopping a task that is not running throws.
-      if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
-        await Location.stopLocationUpdatesAsync(TASK_NAME);
-      }
-    }),
+  async stop() {
+    try {
+      await Location.stopLocationUpdatesAsync(TASK_NAME);
+    } catch (error) {
+      // Stopping a task that is not running throws. Asking first would let a new race's start slip
+      // in before the stop.
+      if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) throw error;
+    }
+  },
 };

@@ -4,10 +4,11 @@ import { isTracking } from '../../stores/trackingStore';
 import type { Devices } from '../../types/devices';
 import type { TrackingStatus } from '../../types/permissions';
 import { createAlarm } from '../alarm';
-import { attempt } from '../attempt';
+import { attemptWithin } from '../attempt';
 
 /** Tracking is what keeps a locked phone running the app, and the last cues must still be heard. */
 const KEEP_ON_AFTER_MISS_MS = 15_000;
+const ANSWER_WITHIN_MS = 10_000;
 const RETRY_AFTER_MS = 5000;
 
 /** Keeps GPS on from Start to the end of the race, through every rest. */
@@ -40,7 +41,9 @@ export function createTrackingService(
   }
 
   async function startGps(): Promise<void> {
-    const hasStarted = inForeground() && (await attempt('start tracking', location.start));
+    const hasStarted =
+      inForeground() &&
+      (await attemptWithin(clock, ANSWER_WITHIN_MS, 'start tracking', location.start));
     if (hasStarted) return report('startedInForeground');
     if (!isOn()) report('failedToStart');
     retry.setFor(clock.now() + RETRY_AFTER_MS);
@@ -50,10 +53,15 @@ export function createTrackingService(
     if (raceUnderWay(stores) && inForeground()) void startGps();
   }
 
+  async function stopGps(): Promise<void> {
+    const hasStopped = await attemptWithin(clock, ANSWER_WITHIN_MS, 'stop tracking', location.stop);
+    if (!hasStopped && !raceUnderWay(stores)) lateStop.setFor(clock.now() + RETRY_AFTER_MS);
+  }
+
   function stop(): void {
     retry.clear();
     stores.tracking.setState({ status: 'off' });
-    void attempt('stop tracking', location.stop);
+    void stopGps();
   }
 
   return {
