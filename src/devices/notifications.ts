@@ -39,6 +39,11 @@ async function channelFor(kind: NotifiedCueKind | undefined): Promise<string> {
   return id;
 }
 
+/** Version 1.0's channels would otherwise stay in Android's settings, under the same names. */
+export async function deleteRetiredChannels(): Promise<void> {
+  for (const id of [...TIMED_CUE_KINDS, 'trackingStopped']) await notifee.deleteChannel(id);
+}
+
 async function toNotification({ id, title, body, kind }: Notice): Promise<Notification> {
   const sound = kind && CUE_SOUNDS[kind].name;
   const isTimedCue = TIMED_CUE_KINDS.some((timedKind) => timedKind === kind);

@@ -4,17 +4,24 @@ import { AndroidImportance, AndroidVisibility, notifee } from './notificationLib
 
 const ID = 'raceClock';
 
+let hasChannel = false;
+
+async function createChannel(): Promise<void> {
+  await notifee.createChannel({
+    id: ID,
+    name: t('companions.channel'),
+    // Android can keep anything less important off the lock screen. It has no sound.
+    importance: AndroidImportance.DEFAULT,
+    vibration: false,
+  });
+  hasChannel = true;
+}
+
 export const ongoingNotification: OngoingNotification = {
   kind: 'notification',
 
   async show({ title, caption, countdownTo, distance }, forMs) {
-    await notifee.createChannel({
-      id: ID,
-      name: t('companions.channel'),
-      // Android can keep anything less important off the lock screen. It has no sound.
-      importance: AndroidImportance.DEFAULT,
-      vibration: false,
-    });
+    if (!hasChannel) await createChannel();
     await notifee.displayNotification({
       id: ID,
       title,

@@ -13,7 +13,7 @@ import { lifecycle } from './lifecycle';
 import { liveActivities } from './liveActivities';
 import { location } from './location';
 import { notifee } from './notificationLibrary';
-import { notifications } from './notifications';
+import { deleteRetiredChannels, notifications } from './notifications';
 import { ongoingNotification } from './ongoingNotification';
 import { permissions } from './permissions';
 import { phoneInfo } from './phoneInfo';
@@ -33,6 +33,7 @@ export function createPhoneDevices(): Devices {
   void preventAutoHideAsync();
   // Every booking emits an event, and notifee warns about each one that finds no handler.
   notifee.onBackgroundEvent(async () => {});
+  deleteRetiredChannels().catch(console.warn);
 
   return {
     clock,
