@@ -25,8 +25,7 @@ export const native = {
   ANDROID_API_LEVEL: 36,
   addListener: jest.fn(),
   removeListeners: jest.fn(),
-  createChannel: jest.fn(async () => {}),
-  displayNotification: jest.fn(async () => {}),
+  deleteChannel: jest.fn(async () => {}),
   createTriggerNotification: jest.fn(async (notification, trigger) => {
     afterRoundTrips(2, () => store.set(notification.id, { notification, trigger }));
   }),

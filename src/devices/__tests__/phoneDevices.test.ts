@@ -4,6 +4,7 @@ import './fakeNotifeeModule';
 import { notifee } from '../notificationLibrary';
 import { createPhoneDevices } from '../phoneDevices';
 
+jest.mock('../../../modules/loudness', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));

@@ -1,11 +1,12 @@
 import { CUE_SOUNDS } from '../../utils/cueSounds';
 
 test('the app plays the same file for a cue as its notification does', () => {
-  for (const [kind, { name }] of Object.entries(CUE_SOUNDS)) {
-    jest.doMock(`../../../assets/sounds/${name}.wav`, () => kind);
+  for (const { name } of Object.values(CUE_SOUNDS)) {
+    jest.doMock(`../../../assets/sounds/${name}.wav`, () => name);
   }
 
   const { SOUND_FILES } = jest.requireActual('../soundFiles');
 
-  expect(Object.values(SOUND_FILES)).toEqual(Object.keys(SOUND_FILES));
+  const names = Object.keys(SOUND_FILES).map((kind) => CUE_SOUNDS[kind].name);
+  expect(Object.values(SOUND_FILES)).toEqual(names);
 });
