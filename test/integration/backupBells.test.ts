@@ -1,14 +1,14 @@
 import { cuesOfBell, soundsOf, TIMED_SOUNDS } from './phone/cues';
 import { CLASSIC, PLATFORMS, startRace } from './phone/race';
 
-/** With no leave to use location in the background, nothing starts a dead app again. */
-const STAYS_DEAD = { answers: { backgroundLocation: 'refuse' } };
+/** No fix starts a dead app then. On Android a notification does, but it tracks nothing. */
+const WHILE_USING = { answers: { backgroundLocation: 'refuse' } };
 
 const titlesOnShow = (race) => race.phone.notifee.shown().map(({ title }) => title);
 
 describe.each(PLATFORMS)('when the app has died on %s', (platform) => {
   test('notifications ring each cue on its second', async () => {
-    const race = await startRace(platform, STAYS_DEAD);
+    const race = await startRace(platform, WHILE_USING);
 
     race.phone.kill();
     await race.waitUntil('0:01');
@@ -19,7 +19,7 @@ describe.each(PLATFORMS)('when the app has died on %s', (platform) => {
   });
 
   test('the bell rings through a Focus or Do Not Disturb', async () => {
-    const race = await startRace(platform, { ...STAYS_DEAD, isFocusOn: true });
+    const race = await startRace(platform, { ...WHILE_USING, isFocusOn: true });
 
     race.phone.kill();
     await race.waitUntil('0:30');
@@ -28,7 +28,7 @@ describe.each(PLATFORMS)('when the app has died on %s', (platform) => {
   });
 
   test('"Tracking stopped" rings ten times', async () => {
-    const race = await startRace(platform, { ...STAYS_DEAD, format: CLASSIC });
+    const race = await startRace(platform, { ...WHILE_USING, format: CLASSIC });
     await race.run({ metres: 300, from: '0:00', until: '2:00' });
 
     race.phone.kill();
@@ -38,7 +38,7 @@ describe.each(PLATFORMS)('when the app has died on %s', (platform) => {
   });
 
   test('"Tracking stopped" stays on the lock screen until the runner sees it', async () => {
-    const race = await startRace(platform, { ...STAYS_DEAD, format: CLASSIC });
+    const race = await startRace(platform, { ...WHILE_USING, format: CLASSIC });
     await race.run({ metres: 300, from: '0:00', until: '2:00' });
 
     race.phone.kill();
@@ -48,7 +48,7 @@ describe.each(PLATFORMS)('when the app has died on %s', (platform) => {
   });
 
   test('"Tracking stopped" leaves the lock screen once tracking has resumed', async () => {
-    const race = await startRace(platform, { ...STAYS_DEAD, format: CLASSIC });
+    const race = await startRace(platform, { ...WHILE_USING, format: CLASSIC });
     await race.run({ metres: 300, from: '0:00', until: '2:00' });
     race.phone.kill();
     await race.run({ metres: 600, from: '2:00', until: '6:00' });
@@ -62,7 +62,7 @@ describe.each(PLATFORMS)('when the app has died on %s', (platform) => {
 
 describe('when the app has died on Android', () => {
   test('the bell rings in vibrate mode', async () => {
-    const race = await startRace('android', { ...STAYS_DEAD, isRingerOn: false });
+    const race = await startRace('android', { ...WHILE_USING, isRingerOn: false });
 
     race.phone.kill();
     await race.waitUntil('0:30');
@@ -71,7 +71,7 @@ describe('when the app has died on Android', () => {
   });
 
   test('a tap on any notification opens the app', async () => {
-    const race = await startRace('android', STAYS_DEAD);
+    const race = await startRace('android', WHILE_USING);
 
     race.phone.kill();
     await race.waitUntil('0:30');
@@ -81,7 +81,7 @@ describe('when the app has died on Android', () => {
   });
 
   test('a bell that has rung leaves the screen after ten minutes', async () => {
-    const race = await startRace('android', { ...STAYS_DEAD, format: CLASSIC });
+    const race = await startRace('android', { ...WHILE_USING, format: CLASSIC });
 
     race.phone.kill();
     await race.waitUntil('10:01');
@@ -123,7 +123,7 @@ describe.each(PLATFORMS)('while the app lives on %s', (platform) => {
   test.each(['notifee.createTrigger', 'notifee.cancel'])(
     "a call to %s that never answers holds up no later bell's backup",
     async (call) => {
-      const race = await startRace(platform, STAYS_DEAD);
+      const race = await startRace(platform, WHILE_USING);
       race.hangOnce(call);
       await race.run({ metres: 240, from: '0:00', until: '1:20' });
       await race.run({ metres: 240, from: '5:00', until: '6:20' });
@@ -154,7 +154,7 @@ describe.each(PLATFORMS)('while the app lives on %s', (platform) => {
   });
 
   test('a refused booking is made once the phone takes it', async () => {
-    const race = await startRace(platform, STAYS_DEAD);
+    const race = await startRace(platform, WHILE_USING);
     race.fail('notifee.createTrigger');
     await race.run({ metres: 240, from: '0:00', until: '1:20' });
 

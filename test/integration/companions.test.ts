@@ -94,7 +94,11 @@ describe("Android's lock screen", () => {
   });
 
   test('does not count on for an app that has died', async () => {
-    const race = await startRace('android', { answers: { backgroundLocation: 'refuse' } });
+    // With neither of these, nothing starts the app again.
+    const race = await startRace('android', {
+      answers: { backgroundLocation: 'refuse' },
+      allowsExactAlarms: false,
+    });
 
     race.phone.kill();
     await race.waitUntil('5:00');

@@ -31,7 +31,7 @@ export function createLocation(system, runner, tasks) {
     const { lat, lon } = travel(CHAIR, 0, runner.roadM);
     const best = system.isIos ? Accuracy.Highest : Accuracy.BestForNavigation;
     return {
-      timestamp: system.clock.now() + (system.isIos ? 0.4 : 0),
+      timestamp: system.clock.now() + system.fixesAreAheadMs + (system.isIos ? 0.4 : 0),
       coords: {
         latitude: lat,
         longitude: lon,

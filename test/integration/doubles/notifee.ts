@@ -13,7 +13,7 @@ const ANDROID_DELETE_MS = 30;
  * The native half of notifee, after NotifeeCore.m, NotificationManager.java and
  * NotifeeAlarmManager.java. Its JavaScript, which checks every argument, is the real one.
  */
-export function createNotifee(system) {
+export function createNotifee(system, wakeApp) {
   const tray = createTray(system);
   const store = new Map();
   const alarms = new Map();
@@ -36,6 +36,8 @@ export function createNotifee(system) {
 
   function ring(id) {
     if (store.has(id)) display(store.get(id));
+    // Android starts JavaScript to tell it of the delivery (NotifeeEventSubscriber.java).
+    if (!system.isIos) wakeApp();
     cancelTriggers([id]);
   }
 

@@ -1,25 +1,15 @@
-const LAUNCH_MS = { ios: 2500, android: 500 };
 const ANDROID_HOLDS_EVENTS_MS = 1000;
 const ANDROID_TEARS_DOWN_AFTER_MS = 2000;
 
 /** expo-task-manager, after TaskService.java, TaskManagerModule.kt and EXTaskService.m. */
-export function createTaskManager(system, launch) {
+export function createTaskManager(system, wakeApp) {
   const waiting = [];
   let handle = null;
-  let isLaunching = false;
-
-  function launchWithNoScreen() {
-    isLaunching = true;
-    system.after(LAUNCH_MS[system.platform], () => {
-      isLaunching = false;
-      if (!system.app) launch();
-    });
-  }
 
   function execute(taskName, body) {
     if (handle) return void handle(taskName, body);
     waiting.push([taskName, body]);
-    if (!system.app && !isLaunching) launchWithNoScreen();
+    wakeApp();
   }
 
   function load(app) {

@@ -18,13 +18,15 @@ import { loadWakeUp } from '../doubles/wakeUp';
 import { createWatchLink } from '../doubles/watchLink';
 import { createRuntime } from './runtime';
 
+const BACKGROUND_LAUNCH_MS = { ios: 2500, android: 500 };
+
 /** The real adapters and services, over a double of each library. The doubles outlive the app. */
 export function createPhone(system, runner) {
-  const tasks = createTaskManager(system, launch);
+  const tasks = createTaskManager(system, launchIfDead);
   const location = createLocation(system, runner, tasks);
   const reactNative = createReactNative(system, location);
   const audio = createAudio(system, location);
-  const notifee = createNotifee(system);
+  const notifee = createNotifee(system, launchIfDead);
   const files = createFileSystem();
   const doubles = {
     location,
@@ -90,6 +92,11 @@ export function createPhone(system, runner) {
     const { createPhoneDevices } = jest.requireActual('../../../src/devices/phoneDevices');
     const { createServices } = jest.requireActual('../../../src/services/createServices');
     phone.services = createServices(createPhoneDevices());
+  }
+
+  function launchIfDead() {
+    if (system.app) return;
+    system.after(BACKGROUND_LAUNCH_MS[system.platform], () => system.app || launch());
   }
 
   const tellApp = (event) => system.app?.events.emit(event);

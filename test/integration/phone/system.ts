@@ -15,6 +15,7 @@ export function createSystem(platform, startAt, switches) {
     isFocusOn: false,
     isLocationOn: true,
     seesTheSky: true,
+    fixesAreAheadMs: 0,
     allowsExactAlarms: true,
     isOnCall: false,
     androidVersion: 16,
