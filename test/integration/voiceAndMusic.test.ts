@@ -44,6 +44,22 @@ describe.each(PLATFORMS)('on a locked %s phone that plays music', (platform) => 
     expect(race.phone.audio.isMusicDucked()).toBe(false);
   });
 
+  test.each([
+    ['between cues', '0:15'],
+    ['that cuts the bell short', '0:01'],
+    ['across the bell', '-0:20'],
+  ])('the music returns after a call %s', async (_, answeredAt) => {
+    const race = await startRace(platform);
+    await race.waitUntil(answeredAt);
+
+    race.phone.answerCall();
+    await race.waitUntil('0:40');
+    race.phone.hangUp();
+    await race.waitUntil('0:45');
+
+    expect(race.phone.audio.isMusicDucked()).toBe(false);
+  });
+
   test('the music returns after words that never come', async () => {
     const race = await startRace(platform);
     await race.waitUntil('0:01');
@@ -86,21 +102,6 @@ describe.each(PLATFORMS)('on a locked %s phone that plays music', (platform) => 
 });
 
 describe('on a locked iPhone that plays music', () => {
-  test.each([
-    ['between cues', '0:15'],
-    ['that cuts the bell short', '0:01'],
-  ])('the music returns after a call %s', async (_, answeredAt) => {
-    const race = await startRace('ios');
-    await race.waitUntil(answeredAt);
-
-    race.phone.answerCall();
-    await race.waitUntil('0:40');
-    race.phone.hangUp();
-    await race.waitUntil('0:45');
-
-    expect(race.phone.audio.isMusicDucked()).toBe(false);
-  });
-
   test("the words use the app's audio session, which may play while locked", async () => {
     const race = await startRace('ios');
 

@@ -11,8 +11,9 @@ const PATCHES = readdirSync(join(PROJECT_ROOT, 'patches')).map((fileName) => {
   return { name, version, path, files };
 });
 
-test('location, speech and the task manager are patched', () => {
+test('audio, location, speech and the task manager are patched', () => {
   expect(PATCHES.map(({ name }) => name)).toEqual([
+    'expo-audio',
     'expo-location',
     'expo-speech',
     'expo-task-manager',

@@ -1,13 +1,12 @@
 const DEFAULT_MODE = { playsInSilentMode: true, shouldPlayInBackground: false };
 
-/** The app's audio focus, after expo-audio's AudioModule.kt. */
+/** The app's audio focus, after expo-audio's AudioModule.kt with our patch. */
 export function createAndroidSession(system, app, location) {
   const players = new Set();
   const playing = () => [...players].filter((player) => player.playing);
   let mode = DEFAULT_MODE;
   let isEnabled = true;
   let hasFocus = false;
-  // The module gives up only focus that it holds, so a request outlasts a call.
   let gainsFocusAfterCall = false;
   let interrupted = [];
 
@@ -19,7 +18,7 @@ export function createAndroidSession(system, app, location) {
   });
   app.events.on('callEnded', () => {
     hasFocus = gainsFocusAfterCall;
-    for (const player of interrupted) if (players.has(player)) player.play();
+    for (const player of interrupted) if (hasFocus && players.has(player)) player.play();
   });
 
   function playsInBackground() {
@@ -42,7 +41,9 @@ export function createAndroidSession(system, app, location) {
       return true;
     },
     onStopped({ wasPlaying }) {
-      if (wasPlaying && playing().length === 0) hasFocus = false;
+      if (!wasPlaying || playing().length > 0) return;
+      hasFocus = false;
+      gainsFocusAfterCall = false;
     },
     setMode: (fields) => void (mode = { ...DEFAULT_MODE, ...fields }),
     setActive(shouldBeActive) {
