@@ -5,7 +5,8 @@ import { createAlarm } from '../alarm';
 import { attemptWithin } from '../attempt';
 
 export const ANSWER_WITHIN_MS = 5000;
-const RETRY_AFTER_MS = [5000, 15_000, 30_000, 60_000];
+/** The first retry comes in time to cancel a cue that has just played. */
+const RETRY_AFTER_MS = [500, 5000, 30_000, 60_000];
 const SLOWEST_RETRY_MS = 120_000;
 
 /** One notification id. It makes one call at a time, and waits for no other id. */

@@ -87,7 +87,15 @@ export function createCueService(
     waitingCues.add(cancel);
   }
 
+  /** As when a ringing notification has started the process. "Tracking stopped" then says it all. */
+  function tracksNothing(): boolean {
+    return (
+      stores.tracking.getState().status === 'off' && !stores.foreground.getState().inForeground
+    );
+  }
+
   function play(cue: Cue): void {
+    if (isAlertCue(cue) && tracksNothing()) return;
     const now = clock.now();
     const startAt = isTimed(cue) ? now : firstGapAt(cue.kind, now);
     if (startAt === now) void begin(cue);

@@ -1,5 +1,5 @@
 import { coveredText, distanceLeftText, distanceText, distanceWithUnit } from '../distanceText';
-import { toGoWords } from '../toGoWords';
+import { toGoWords } from '../toGo';
 
 test.each([
   [200, '0.20'],
@@ -36,7 +36,9 @@ test.each([
 
 test.each([
   [0.2, 'km', '1 metre to go'],
-  [59.2, 'mi', '60 metres to go'],
+  [59.2, 'km', '60 metres to go'],
+  [59.2, 'mi', '195 feet to go'],
+  [999.5, 'km', '1 kilometre to go'],
   [1200, 'km', '1.2 kilometres to go'],
   [1609, 'mi', '1 mile to go'],
 ])('%d m left, in %s, is "%s"', (metres, unit, words) => {

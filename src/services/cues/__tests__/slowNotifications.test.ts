@@ -112,3 +112,26 @@ test("an earlier process's bookings are cancelled even if listing them fails at 
 
   expect(race.heardSince('6:31')).toEqual([]);
 });
+
+test('one failed cancel does not double a cue', async () => {
+  const race = await startRace();
+  jest.spyOn(race.devices.notifications, 'cancel').mockRejectedValueOnce(new Error('refused'));
+
+  await race.waitUntil('-2:30');
+
+  expect(race.heard('threeMinutes')).toEqual(['-3:00 threeMinutes by audio']);
+});
+
+test('a notice that could not be dismissed is dismissed later', async () => {
+  const race = await startRace();
+  await race.standUntil('1:10');
+  const dismiss = jest
+    .spyOn(race.devices.notifications, 'dismiss')
+    .mockRejectedValue(new Error('refused'));
+  await race.run({ metres: 60, finishingAt: '1:20' });
+
+  dismiss.mockRestore();
+  await race.run({ metres: 100, finishingAt: '1:55' });
+
+  expect(race.noticeIds()).toEqual([]);
+});

@@ -90,6 +90,18 @@ describe('"Tracking stopped"', () => {
     expect(race.noticeIds().filter((id) => id.startsWith('trackingStopped'))).toHaveLength(1);
   });
 
+  test('is the only alert in a process that tracks nothing', async () => {
+    const race = await startRace();
+    await race.run({ metres: 60, finishingAt: '0:20' });
+    race.kill();
+    await race.waitUntil('1:30');
+
+    await race.launch({ inForeground: false });
+    await race.waitUntil('1:59');
+
+    expect(race.heardSince('0:20')).toEqual(['1:30 trackingStopped by notification']);
+  });
+
   test('costs a live app one booking a minute', async () => {
     const race = await startRace({ intervalMin: 60 });
     await race.waitUntil('5:00');
