@@ -15,6 +15,7 @@ export function createMemoryFiles() {
       };
     },
     deleteAll: () => contents.clear(),
+    freeBytes: () => Infinity,
   };
   return { device, contents };
 }

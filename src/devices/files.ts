@@ -24,4 +24,6 @@ export const files: Files = {
     const folder = exportsFolder();
     if (folder.exists) folder.delete();
   },
+
+  freeBytes: () => Paths.availableDiskSpace,
 };

@@ -7,6 +7,7 @@ import type { Stores } from '../stores/createStores';
 import type { LaunchFailure } from '../stores/launchStore';
 import type { Devices } from '../types/devices';
 import type { Fix } from '../types/race';
+import type { Files } from '../types/sharing';
 import { hasPassed } from '../utils/time';
 import type { AnalyticsService } from './analytics/analyticsService';
 import type { RaceService } from './race/raceService';
@@ -43,7 +44,7 @@ interface Helpers {
 }
 
 export function createLaunchService(
-  { clock, databaseFiles }: Devices,
+  { clock, databaseFiles, files }: Devices,
   stores: Stores,
   { storage: { database }, settings, race, tracking, permissions, deleter, analytics }: Helpers,
 ): LaunchService {
@@ -77,7 +78,7 @@ export function createLaunchService(
     console.warn('Could not open the database', error);
     launching = null;
     failedAt = clock.now();
-    const status = launchFailureOf(error);
+    const status = launchFailureOf(error, files);
     // After any other failure, a race that is under way may yet resume.
     if (status === 'damagedDatabase') tracking.stop();
     stores.launch.setState({ status });
@@ -107,8 +108,8 @@ export function createLaunchService(
   };
 }
 
-function launchFailureOf(error: unknown): LaunchFailure {
+function launchFailureOf(error: unknown, files: Files): LaunchFailure {
   if (error instanceof NewerDatabaseError) return 'newerDatabase';
   if (/malformed|not a database/i.test(String(error))) return 'damagedDatabase';
-  return causeOf(error) === 'fullStorage' ? 'fullStorage' : 'unreadableDatabase';
+  return causeOf(error, files) === 'fullStorage' ? 'fullStorage' : 'unreadableDatabase';
 }

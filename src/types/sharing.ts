@@ -14,6 +14,8 @@ export interface Files {
   /** Replaces a file of the same name. */
   create: (name: string) => OpenFile;
   deleteAll: () => void;
+  /** On the phone's whole disk. */
+  freeBytes: () => number;
 }
 
 export interface Sharing {

@@ -91,6 +91,21 @@ describe('a database from a newer version', () => {
   });
 });
 
+test.each([
+  [0, 'fullStorage'],
+  [1e9, 'unreadableDatabase'],
+])('"disk I/O error" with %i bytes free is told as %s', async (freeBytes, status) => {
+  const race = await startRace();
+  race.kill();
+  race.devices.files.freeBytes = () => freeBytes;
+
+  await race.launch({
+    devices: { openDatabase: () => Promise.reject(new Error('disk I/O error')) },
+  });
+
+  expect(launchState(race)).toBe(status);
+});
+
 test("an old run's damaged JSON does not stop a race from resuming", async () => {
   const race = await phoneWithRuns([3]);
   await race.start(aFormat());

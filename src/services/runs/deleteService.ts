@@ -48,7 +48,7 @@ export function createDeleteService(
       // An unsaved change that was retried later would bring the run back.
       const failure =
         (await saves.flushRace(run.id)) ??
-        (await failureOf('delete a run', () =>
+        (await failureOf(files, 'delete a run', () =>
           database.write((sql) => markRunDeleted(sql, run.id)),
         ));
       if (failure) {

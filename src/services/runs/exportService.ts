@@ -93,7 +93,7 @@ export function createExportService(
     }
 
     return transferRun(stores, run, 'file', async (onProgress) => {
-      const failure = await failureOf('export', () => writeAndShare(onProgress));
+      const failure = await failureOf(files, 'export', () => writeAndShare(onProgress));
       if (failure) toasts.show('error', withAdvice(t('runs.export.failed'), failure));
     });
   }

@@ -33,7 +33,7 @@ export interface SaveService {
 }
 
 export function createSaveService(
-  { clock, toasts }: Devices,
+  { clock, files, toasts }: Devices,
   stores: Stores,
   database: Database,
 ): SaveService {
@@ -61,7 +61,7 @@ export function createSaveService(
     const changes = [...unsaved];
     return inOrder(async () => {
       overdue.setFor(clock.now() + OVERDUE_AFTER_MS);
-      const failure = await failureOf('save', () => writeInOrder(changes));
+      const failure = await failureOf(files, 'save', () => writeInOrder(changes));
       overdue.clear();
       if (failure) retry.setFor(clock.now() + RETRY_AFTER_MS);
       report(failure);

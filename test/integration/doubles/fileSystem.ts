@@ -34,6 +34,6 @@ export function createFileSystem() {
 
   return {
     read: (uri) => Buffer.concat(contents.get(uri)),
-    load: () => ({ Directory, File, Paths: { cache: 'file:///cache' } }),
+    load: () => ({ Directory, File, Paths: { cache: 'file:///cache', availableDiskSpace: 1e9 } }),
   };
 }
