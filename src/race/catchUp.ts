@@ -4,7 +4,7 @@ import { applyFixes } from './applyFixes';
 import { isAlertCue, isTimed, nextTimedCueAt, timedCueToPlay } from './cues';
 import { activeYard, hasEnded, metresCovered, type LiveRace } from './liveRace';
 import { stepTo, type Step } from './step';
-import { VERDICT_WAIT_MS } from './verdict';
+import { doubtEndsAt, VERDICT_WAIT_MS } from './verdict';
 
 /** With no fixes the race is still looked at this often, which notices a lost permission. */
 const LONGEST_SLEEP_MS = 10_000;
@@ -38,6 +38,7 @@ export function nextCatchUpAt(live: LiveRace, now: EpochMs): EpochMs {
   return Math.min(
     nextTimedCueAt(live),
     nextAlertCheckAt(live, now),
+    doubtEndsAt(live),
     verdictAt,
     now + LONGEST_SLEEP_MS,
   );

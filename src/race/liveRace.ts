@@ -1,7 +1,9 @@
-import type { EpochMs, Fix, Format, Race, Run, Yard } from '../types/race';
+import type { EpochMs, Format, Race, Run, Yard } from '../types/race';
 import { MINUTE_MS } from '../utils/time';
 import type { Alert } from './alerts';
+import { TRUE_CLOCK, type FixClock } from './distance/fixClock';
 import { ODOMETER_AT_BELL, type Odometer } from './distance/odometer';
+import { NOWHERE_YET, type Whereabouts } from './distance/whereabouts';
 
 export interface AlertMemory {
   current: { name: Alert; since: EpochMs } | null;
@@ -14,9 +16,9 @@ export const NO_ALERTS: AlertMemory = { current: null, toldAt: {} };
 /** What a race under way remembers beyond its records. It is stored, so a resume is exact. */
 export interface RaceMemory {
   createdAt: EpochMs;
+  fixClock: FixClock;
+  whereabouts: Whereabouts;
   odometer: Odometer;
-  /** The rest's latest good position. */
-  restFix: Fix | null;
   lastUsableFixAt: EpochMs | null;
   /** Timed cues up to this instant are over, even if the clock steps back. */
   cuedUntil: EpochMs;
@@ -55,8 +57,9 @@ export function createLiveRace(
     },
     yard: null,
     createdAt: now,
+    fixClock: TRUE_CLOCK,
+    whereabouts: NOWHERE_YET,
     odometer: ODOMETER_AT_BELL,
-    restFix: null,
     lastUsableFixAt: null,
     cuedUntil: now,
     launchedAt: now,

@@ -1,10 +1,12 @@
 import type { EpochMs, Yard } from '../types/race';
 import { ODOMETER_AT_BELL } from './distance/odometer';
-import { activeYard, currentYardNumber, nextBellAt, type LiveRace } from './liveRace';
+import { activeYard, currentYardNumber, metresToGo, nextBellAt, type LiveRace } from './liveRace';
 import { bellAt, cutoffAt } from './schedule';
 
 /** How long after a cutoff a late fix can still prove a finish. */
 export const VERDICT_WAIT_MS = 60_000;
+/** Longer than a phone holds back a batch. */
+const NEXT_FIX_WAIT_MS = 20_000;
 
 /** Starts the next yard, if the runner is in the corral and its bell has rung by `instant`. */
 export function startYardIfDue(live: LiveRace, instant: EpochMs): LiveRace {
@@ -25,12 +27,12 @@ export function startYardIfDue(live: LiveRace, instant: EpochMs): LiveRace {
   return { ...live, race: { ...race, state: 'running' }, yard, odometer: ODOMETER_AT_BELL };
 }
 
-/** Gives the active yard its measured distance. A done yard counts exactly the yard distance. */
-export function creditDistance(live: LiveRace, yard: Yard, measuredAt: EpochMs): LiveRace {
-  const { yardDistanceM, courseType } = live.race.formatSnapshot;
-  const distanceM = Math.min(live.odometer.distanceM, yardDistanceM);
-  if (distanceM === yard.distanceM) return live;
+/** Adds to the active yard's distance. A done yard counts exactly the yard distance. */
+export function addDistance(live: LiveRace, yard: Yard, metres: number, at: EpochMs): LiveRace {
+  if (metres === 0) return live;
 
+  const { yardDistanceM, courseType } = live.race.formatSnapshot;
+  const distanceM = metres >= metresToGo(live) ? yardDistanceM : yard.distanceM + metres;
   const race = { ...live.race, totalDistanceM: (yard.index - 1) * yardDistanceM + distanceM };
   if (distanceM < yardDistanceM) {
     const turnaroundPrompted = courseType === 'outAndBack' && distanceM >= yardDistanceM / 2;
@@ -39,15 +41,25 @@ export function creditDistance(live: LiveRace, yard: Yard, measuredAt: EpochMs):
   return {
     ...live,
     race: { ...race, state: 'corral', yardsCompleted: yard.index },
-    yard: { ...yard, distanceM, status: 'done', finishedAt: measuredAt },
+    yard: { ...yard, distanceM, status: 'done', finishedAt: Math.max(at, yard.startAt) },
   };
 }
 
-/** A yard is missed once no late fix can still finish it. */
+/** When the fixes in doubt are judged, unless later ones settle it first. */
+export function doubtEndsAt(live: LiveRace): EpochMs {
+  const { doubt } = live.whereabouts;
+  if (!doubt) return Infinity;
+  const verdictAt = (activeYard(live)?.cutoffAt ?? Infinity) + VERDICT_WAIT_MS;
+  if (doubt.isJump) return verdictAt;
+  return Math.min((live.lastUsableFixAt ?? doubt.latest.t) + NEXT_FIX_WAIT_MS, verdictAt);
+}
+
+/** A yard is missed once no fix, late or in doubt, can still finish it. */
 export function missYardIfDecided(live: LiveRace, latestFixAt: EpochMs, now: EpochMs): LiveRace {
   const yard = activeYard(live);
   if (!yard) return live;
-  const isDecided = latestFixAt >= yard.cutoffAt || now >= yard.cutoffAt + VERDICT_WAIT_MS;
+  const isShownShort = latestFixAt >= yard.cutoffAt && !live.whereabouts.doubt?.finish;
+  const isDecided = isShownShort || now >= yard.cutoffAt + VERDICT_WAIT_MS;
   return isDecided ? missYard(live, yard) : live;
 }
 

@@ -1,4 +1,5 @@
 import type { Clock, SqlConnection } from '../../types/devices';
+import { upgradeProgress } from './version2Progress';
 
 const NEW_COLUMNS = `
   ALTER TABLE races ADD COLUMN utc_offset_ms INTEGER NOT NULL DEFAULT 0;
@@ -28,6 +29,7 @@ export async function migrateToVersion2(
   await sql.execAsync(NEW_COLUMNS);
   await keepShownDates(sql, utcOffsetMs);
   await sql.execAsync(ALERTS_OF_RACE_UNDER_WAY);
+  await upgradeProgress(sql);
 }
 
 /** Version 1 stored no time zone, and dated every run in the phone's present one. */

@@ -1,17 +1,15 @@
 import type { Fix, Position } from '../../types/race';
+import type { DatedFix } from './fixClock';
 import { metresBetween } from './geodesic';
 
 const WORST_ACCURACY_M = 30;
 export const TOP_SPEED_MPS = 12;
+const FAST_RUN_MPS = 6;
 // Rounding two positions to seven decimals moves them up to 1.6 cm apart.
 const ROUNDING_M = 0.02;
 const GAP_SEC = 10;
 
-export type Sighting = Pick<Fix, 't' | 'lat' | 'lon'>;
-
-export function sightingOf({ t, lat, lon }: Sighting): Sighting {
-  return { t, lat, lon };
-}
+type Instant = Pick<DatedFix, 'steadyMs'>;
 
 /** Whether a fix says where the runner is, judged on its own. */
 export function isUsable(fix: Fix): boolean {
@@ -20,27 +18,31 @@ export function isUsable(fix: Fix): boolean {
 }
 
 /** The radius of a fix's error circle, in metres. With no accuracy it could be anywhere. */
-export function accuracyOf({ accuracyM }: Fix): number {
+export function accuracyOf({ accuracyM }: Pick<Fix, 'accuracyM'>): number {
   return accuracyM ?? Infinity;
 }
 
-/** Whether a runner could get from one fix to a later one in the time between them. */
-export function isReachable(from: Sighting, to: Sighting): boolean {
-  const seconds = secondsBetween(from, to);
-  return seconds > 0 && metresBetween(from, to) <= TOP_SPEED_MPS * seconds + ROUNDING_M;
+/** Whether anyone could get from one fix to a later one in the time between them. */
+export function isReachable(from: DatedFix, to: DatedFix): boolean {
+  return isWithinSpeed(from, to, TOP_SPEED_MPS);
 }
 
-export function isGap(from: Pick<Fix, 't'>, to: Pick<Fix, 't'>): boolean {
+/** Whether they could at a speed that a runner keeps up. */
+export function isRunnable(from: DatedFix, to: DatedFix): boolean {
+  return isWithinSpeed(from, to, FAST_RUN_MPS);
+}
+
+export function isGap(from: Instant, to: Instant): boolean {
   return secondsBetween(from, to) > GAP_SEC;
 }
 
-export function secondsBetween(from: Pick<Fix, 't'>, to: Pick<Fix, 't'>): number {
-  return (to.t - from.t) / 1000;
+export function secondsBetween(from: Instant, to: Instant): number {
+  return (to.steadyMs - from.steadyMs) / 1000;
 }
 
-/** The rest's latest good position, once a fix from outside any running yard has arrived. */
-export function restFixAfter(restFix: Fix | null, fix: Fix): Fix | null {
-  return isUsable(fix) && (restFix === null || isReachable(restFix, fix)) ? fix : restFix;
+function isWithinSpeed(from: DatedFix, to: DatedFix, mps: number): boolean {
+  const seconds = secondsBetween(from, to);
+  return seconds > 0 && metresBetween(from, to) <= mps * seconds + ROUNDING_M;
 }
 
 function isPlace({ lat, lon }: Position): boolean {

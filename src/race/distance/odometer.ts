@@ -1,131 +1,105 @@
-import type { EpochMs, Fix, TrackPoint } from '../../types/race';
-import { accuracyOf, isGap, isReachable, isUsable } from './fixQuality';
+import type { Yard } from '../../types/race';
+import type { DatedFix } from './fixClock';
+import { accuracyOf, isRunnable } from './fixQuality';
 import { metresBetween } from './geodesic';
-import { hasHeldOut, isWrongStart, jumpAfter, type Jump } from './jumps';
-import { trackAfter, trackFrom, type Track } from './track';
+import { NO_PACE, paceAfter, type Pace } from './pace';
+import { pathAfter, pathFrom, type Path } from './path';
+import { receiverAfter, receiverFrom, type Receiver } from './receiver';
+import { movingSecUntil, stopsAfter, stopsFrom, type Stops } from './stops';
 
-/** What measuring one yard must remember. It is stored as JSON with every fix. */
+const LATE_START_MS = 3000;
+const SETTING_OFF_MPS = 1;
+/** Kept free for the rest's position, since only a later fix shows that the yard starts there. */
+const CHAIR_SEQUENCE = 0;
+
+/** What measuring one yard must remember. The distance itself is the yard's. */
 export interface Odometer {
-  distanceM: number;
-  pointCount: number;
-  /** The first accepted point, while it can still be replaced: until something is counted. */
-  start: TrackPoint | null;
+  nextSequence: number;
   /** Null until the yard has a start. */
   track: Track | null;
-  jump: Jump | null;
 }
 
-export interface YardToMeasure {
-  index: number;
-  startAt: EpochMs;
-  yardDistanceM: number;
-  restFix: Fix | null;
+interface Track {
+  /** The yard's first position. */
+  origin: Pick<DatedFix, 'lat' | 'lon' | 'accuracyM' | 'steadyMs'>;
+  /** No position came before it, and nothing has counted since. */
+  isSettling: boolean;
+  receiver: Receiver;
+  stops: Stops;
+  path: Path;
+  pace: Pace;
 }
 
-export interface Measurement {
-  odometer: Odometer;
-  /** The points to store. One with the sequence of a stored point replaces it. */
-  points: TrackPoint[];
+interface YardSoFar extends Pick<Yard, 'startAt' | 'distanceM'> {
+  toGoM: number;
+  /** Where the runner was before this fix, if that is known. */
+  cameFrom: DatedFix | null;
 }
 
-export const ODOMETER_AT_BELL: Odometer = {
-  distanceM: 0,
-  pointCount: 0,
-  start: null,
-  track: null,
-  jump: null,
-};
+interface Measurement {
+  track: Track;
+  addedM: number;
+  accepted: DatedFix[];
+  /** An earlier start that is no longer accepted. */
+  replaced?: DatedFix;
+}
 
-export function measureFix(odometer: Odometer, fix: Fix, yard: YardToMeasure): Measurement {
-  const bridged = bridgeGapAtBell(odometer, fix, yard);
-  const point = toPoint(fix, yard, bridged.odometer.pointCount);
-  const numbered = { ...bridged.odometer, pointCount: point.sequence + 1 };
-  const measured = measurePoint(numbered, point, yard);
-  return {
-    odometer: measured.odometer,
-    points: lastOfEach([...bridged.points, point, ...measured.points]),
-  };
+export const ODOMETER_AT_BELL: Odometer = { nextSequence: CHAIR_SEQUENCE + 1, track: null };
+
+/** Takes in a trusted fix of a running yard. */
+export function measureFix({ track }: Odometer, fix: DatedFix, yard: YardSoFar): Measurement {
+  if (!track) return startYard(fix, yard);
+  if (track.isSettling && isSharperStart(track, fix)) {
+    const restarted = { ...trackFrom(fix), origin: track.origin, isSettling: true };
+    return { track: restarted, addedM: 0, accepted: [fix], replaced: track.path.end };
+  }
+  return moveOn(track, fix, yard);
 }
 
 /** A gap across the bell counts like any other: as a straight line, here from the chair. */
-function bridgeGapAtBell(odometer: Odometer, fix: Fix, yard: YardToMeasure): Measurement {
-  const endsGap = !odometer.track && isUsable(fix) && isGap({ t: yard.startAt }, fix);
-  if (!endsGap || !yard.restFix) return { odometer, points: [] };
-
-  const start = toPoint({ ...yard.restFix, t: yard.startAt }, yard, odometer.pointCount);
-  return startAt({ ...odometer, pointCount: start.sequence + 1 }, start);
-}
-
-function measurePoint(before: Odometer, point: TrackPoint, yard: YardToMeasure): Measurement {
-  const previous = before.jump?.latest ?? before.track?.lastSeen;
-  if (!isUsable(point) || (previous && point.t <= previous.t))
-    return { odometer: before, points: [] };
-
-  const lastSeen = before.track?.lastSeen ?? yard.restFix;
-  if (!lastSeen) return startAt(before, point);
-
-  const jump = jumpAfter(before.jump, lastSeen, point);
-  if (jump && before.distanceM === 0 && isWrongStart(jump, lastSeen)) {
-    const restarted = startAt(before, jump.first);
-    const { odometer, points } = believe(restarted.odometer, point, yard);
-    return { odometer, points: [...restarted.points, ...points] };
+function startYard(fix: DatedFix, yard: YardSoFar): Measurement {
+  const lateMs = fix.t - yard.startAt;
+  const atBell = { t: yard.startAt, steadyMs: fix.steadyMs - lateMs, sequence: CHAIR_SEQUENCE };
+  const chair = yard.cameFrom && { ...yard.cameFrom, ...atBell };
+  if (!chair || lateMs <= LATE_START_MS || !isRunnable(chair, fix)) {
+    return { track: { ...trackFrom(fix), isSettling: !chair }, addedM: 0, accepted: [fix] };
   }
-
-  const isBelieved = isReachable(lastSeen, point) && (!jump || hasHeldOut(jump, lastSeen));
-  return isBelieved ? believe(before, point, yard) : { odometer: { ...before, jump }, points: [] };
-}
-
-/** Takes it that the runner is where the point says. */
-function believe(before: Odometer, point: TrackPoint, yard: YardToMeasure): Measurement {
-  const odometer = { ...before, jump: null };
-  if (!odometer.track) return startAt(odometer, point);
-  if (isSharperStart(odometer.track, point)) return startAt(odometer, point, odometer.track.origin);
-
-  const { track, accepted } = trackAfter(odometer.track, point, yard.yardDistanceM);
-  const start = track.distanceM === 0 ? odometer.start : null;
-  return {
-    odometer: { ...odometer, distanceM: track.distanceM, start, track },
-    points: accepted.map((each) => ({ ...each, accepted: true })),
-  };
+  const measured = moveOn(trackFrom(chair), fix, yard);
+  return { ...measured, accepted: [chair, ...measured.accepted] };
 }
 
 /** A receiver that is still settling slides across its error circle while the runner stands. */
-function isSharperStart({ distanceM, origin, tip }: Track, fix: Fix): boolean {
+function isSharperStart({ origin, path }: Track, fix: DatedFix): boolean {
   return (
-    distanceM === 0 &&
-    accuracyOf(fix) < tip.accuracyM &&
-    metresBetween(origin, fix) <= origin.accuracyM + accuracyOf(fix)
+    (fix.speedMps ?? 0) < SETTING_OFF_MPS &&
+    accuracyOf(fix) < accuracyOf(path.end) &&
+    metresBetween(origin, fix) <= accuracyOf(origin) + accuracyOf(fix)
   );
 }
 
-function startAt(odometer: Odometer, start: TrackPoint, origin?: Track['origin']): Measurement {
-  const replaced = odometer.start ? [{ ...odometer.start, accepted: false }] : [];
+function trackFrom(start: DatedFix): Track {
+  const { lat, lon, accuracyM, steadyMs } = start;
   return {
-    odometer: { ...odometer, start, track: trackFrom(start, origin) },
-    points: [...replaced, { ...start, accepted: true }],
+    origin: { lat, lon, accuracyM, steadyMs },
+    isSettling: false,
+    receiver: receiverFrom(start),
+    stops: stopsFrom(start),
+    path: pathFrom(start),
+    pace: NO_PACE,
   };
 }
 
-function toPoint(fix: Fix, yard: YardToMeasure, sequence: number): TrackPoint {
-  return {
-    t: fix.t,
-    lat: fix.lat,
-    lon: fix.lon,
-    accuracyM: finiteOrNull(fix.accuracyM),
-    speedMps: finiteOrNull(fix.speedMps),
-    altitudeM: finiteOrNull(fix.altitudeM),
-    yardIndex: yard.index,
-    sequence,
-    accepted: false,
-  };
-}
+function moveOn(track: Track, fix: DatedFix, { distanceM, toGoM }: YardSoFar): Measurement {
+  const receiver = receiverAfter(track.receiver, fix);
+  const stops = stopsAfter(track.stops, receiver);
+  const isStopped = stops.state === 'stopped';
+  const { path, accepted, addedM } = pathAfter(track.path, { receiver, isStopped, toGoM });
 
-// JSON has no NaN or Infinity, and a resumed yard must measure exactly as an unbroken one.
-function finiteOrNull(value: number | null): number | null {
-  return Number.isFinite(value) ? value : null;
-}
-
-function lastOfEach(points: TrackPoint[]): TrackPoint[] {
-  const bySequence = new Map(points.map((point) => [point.sequence, point]));
-  return [...bySequence.values()].sort((a, b) => a.sequence - b.sequence);
+  let pace = isStopped ? { ...track.pace, splits: [] } : track.pace;
+  if (addedM > 0) {
+    const split = { steadyMs: fix.steadyMs, distanceM: distanceM + addedM };
+    pace = paceAfter(pace, split, movingSecUntil(stops, fix));
+  }
+  const isSettling = track.isSettling && addedM === 0;
+  return { track: { ...track, isSettling, receiver, stops, path, pace }, addedM, accepted };
 }

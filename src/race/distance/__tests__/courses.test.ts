@@ -1,12 +1,17 @@
 import {
   athleticsTrack,
   circle,
+  garden,
   GOOD_PHONE,
+  hairpins,
   measure,
   outAndBack,
   PHONE_TITLE,
   PHONES,
   record,
+  scatterOf,
+  SPEED_REPORTS,
+  straight,
 } from './builders';
 
 describe.each(PHONES)(PHONE_TITLE, (phone) => {
@@ -53,4 +58,50 @@ test.each([
   const { distanceM } = measure(record(GOOD_PHONE, [{ metres: 1000, mps: 2.5 }], where));
 
   expect(distanceM).toBeCloseTo(1000, 1);
+});
+
+describe.each(SPEED_REPORTS)('with fixes scattered by 2 m, speed %s', (speed) => {
+  function errorShare(course, { mps, everySec = 1 }) {
+    const legs = [{ metres: 3000, mps, jitter: scatterOf(2) }];
+    const fixes = record({ ...GOOD_PHONE, speed, everySec }, legs, { course });
+    return Math.abs(measure(fixes).distanceM / 3000 - 1);
+  }
+
+  test.each([
+    { mps: 1.9, everySec: 1 },
+    { mps: 2.5, everySec: 1 },
+    { mps: 1.9, everySec: 2 },
+    { mps: 1.9, everySec: 5 },
+  ])('a straight run at $mps m/s, a fix every $everySec s, is within 3%', (run) => {
+    expect(errorShare(straight, run)).toBeLessThan(0.03);
+  });
+
+  test.each([1.9, 2.5])('a hairpin every 25 m at %d m/s is within 5%%', (mps) => {
+    expect(errorShare(hairpins, { mps })).toBeLessThan(0.05);
+  });
+});
+
+test('scatter along the date line is no worse than elsewhere', () => {
+  const legs = () => [{ metres: 500, mps: 2, jitter: scatterOf(2) }];
+  const metresAt = (lon) =>
+    measure(record(GOOD_PHONE, legs(), { home: { lat: -16.8, lon } })).distanceM;
+
+  expect(metresAt(180)).toBeCloseTo(metresAt(30), 1);
+});
+
+test.each([0.8, 2.5])('at least 85%% of garden laps at %d m/s count, at 15 m accuracy', (mps) => {
+  const legs = [{ metres: 640, mps, jitter: scatterOf(0.3) }];
+
+  const fixes = record({ ...GOOD_PHONE, accuracyM: 15 }, legs, { course: garden });
+
+  expect(measure(fixes).distanceM).toBeGreaterThan(0.85 * 640);
+});
+
+test('a position that slides back and snaps forward makes no corner', () => {
+  const zigzag = (sec) => [sec % 2 ? 0.75 : -0.75, 0];
+  const sliding = (sec) => [zigzag(sec)[0], -2 * Math.max((sec % 20) - 14, 0)];
+
+  const fixes = record(GOOD_PHONE, [{ metres: 410, mps: 1, jitter: sliding }]);
+
+  expect(measure(fixes).distanceM).toBeLessThan(1.03 * 410);
 });

@@ -94,3 +94,22 @@ test('a long minimum step does not hold back a finish soon after a turn', () => 
 
   expect(measure(fixes, YARD).finishedAtSec).toBe(134);
 });
+
+test('a position that slides 20 m once the phone reports a halt adds nothing', () => {
+  const slide = (sec) => [0, Math.min(4 * (sec - 1), 20)];
+  const legs = [
+    { metres: 100, mps: 2 },
+    { standSec: 300, jitter: slide },
+  ];
+
+  expect(measure(record({ ...GOOD_PHONE, accuracyM: 12 }, legs)).distanceM).toBeCloseTo(100, 1);
+});
+
+test.each([10, 20, 30])(
+  'with a fix every %d s, the last one finishes the yard at once',
+  (everySec) => {
+    const fixes = record({ ...GOOD_PHONE, everySec }, [{ metres: 201, mps: 1.7 }, { standSec: 2 }]);
+
+    expect(measure(fixes, YARD).decidedAtSec).toBe(120);
+  },
+);

@@ -1,6 +1,17 @@
 import { ODOMETER_AT_BELL } from '../odometer';
-import { speedMps } from '../pace';
-import { atSec, BELL, GOOD_PHONE, measure, record, scatterWithin } from './builders';
+import { metresFromStart, movingSpeedMps, speedMps } from '../pace';
+import {
+  atSec,
+  BELL,
+  GOOD_PHONE,
+  measure,
+  outAndBack,
+  PHONE_TITLE,
+  PHONES,
+  record,
+  scatterWithin,
+  without,
+} from './builders';
 
 function speedsFrom(sec, fixes) {
   const { history } = measure(fixes);
@@ -63,4 +74,53 @@ test('there is no pace 15 s after the last fix', () => {
   const { odometer } = measure(record(GOOD_PHONE, [{ metres: 300, mps: 3 }]));
 
   expect(speedMps(odometer, atSec(115))).toBeNull();
+});
+
+test('with a fix every 20 s, the pace lasts until the next', () => {
+  const { odometer } = measure(record({ ...GOOD_PHONE, everySec: 20 }, [{ metres: 300, mps: 3 }]));
+
+  expect(speedMps(odometer, atSec(119))).toBeCloseTo(3, 1);
+});
+
+test('there is no average speed before the runner has moved', () => {
+  expect(movingSpeedMps(measure(record(GOOD_PHONE, [{ standSec: 60 }])).odometer)).toBeNull();
+});
+
+describe.each(PHONES)(`the average speed while moving: ${PHONE_TITLE}`, (phone) => {
+  const run = { metres: 750, mps: 2.5 };
+  const averageOf = (fixes) => movingSpeedMps(measure(fixes).odometer);
+
+  test('leaves out a late start', () => {
+    expect(averageOf(record(phone, [{ standSec: 70 }, run]))).toBeCloseTo(2.5, 1);
+  });
+
+  test('leaves out a stop of nine minutes', () => {
+    const stop = { standSec: 540, jitter: scatterWithin(1) };
+
+    expect(averageOf(record(phone, [run, stop, run]))).toBeCloseTo(2.5, 1);
+  });
+
+  test('holds during a stop', () => {
+    expect(averageOf(record(phone, [run, { standSec: 120 }]))).toBeCloseTo(2.5, 1);
+  });
+
+  test('leaves out a stop with no fixes', () => {
+    const fixes = without(record(phone, [run, { standSec: 540 }, run]), [301, 840]);
+
+    expect(averageOf(fixes)).toBeCloseTo(2.5, 1);
+  });
+
+  test('includes a walking break', () => {
+    expect(averageOf(record(phone, [run, { metres: 300, mps: 1 }]))).toBeCloseTo(1.75, 1);
+  });
+
+  test('includes a gap in which the runner went on', () => {
+    expect(averageOf(without(record(phone, [run]), [100, 190]))).toBeCloseTo(2.5, 1);
+  });
+});
+
+test('the way back brings the runner nearer to the start', () => {
+  const fixes = record(GOOD_PHONE, [{ metres: 552, mps: 4 }], { course: outAndBack(300) });
+
+  expect(metresFromStart(measure(fixes).odometer)).toBeCloseTo(48, 1);
 });
