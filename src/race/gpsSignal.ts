@@ -5,7 +5,7 @@ const WEAK_AFTER_MS = 30_000;
 
 export type GpsSignal = 'searching' | 'good' | 'weak';
 
-export function gpsSignal({ lastUsableFixAt, createdAt }: LiveRace, now: EpochMs): GpsSignal {
-  if (now - (lastUsableFixAt ?? createdAt) >= WEAK_AFTER_MS) return 'weak';
-  return lastUsableFixAt === null ? 'searching' : 'good';
+export function gpsSignal({ lastUsableFixAt, launchedAt }: LiveRace, now: EpochMs): GpsSignal {
+  if (lastUsableFixAt !== null && now - lastUsableFixAt < WEAK_AFTER_MS) return 'good';
+  return now - launchedAt < WEAK_AFTER_MS ? 'searching' : 'weak';
 }

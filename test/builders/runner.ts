@@ -6,7 +6,7 @@ export function createRunner(phone, clock) {
   let roadM = 0;
 
   const fixOnRoad = (t, metres, speedMps) => ({
-    ...fixAt(t, travel(CHAIR, 0, metres), speedMps),
+    ...fixAt(t, travel(CHAIR, 0, metres), Math.abs(speedMps)),
     ...gps,
   });
 

@@ -127,3 +127,14 @@ test('GPS that fails to start is named on the screen', async () => {
 
   expect(screen.getByText(/GPS couldn't start/)).toBeOnTheScreen();
 });
+
+test('a relaunch in a long rest does not call good GPS weak', async () => {
+  const app = await openCorral({ intervalSec: 3600 });
+  await app.run({ metres: 201, finishingAt: '1:00' });
+  await app.standUntil('2:00');
+  app.kill();
+
+  await app.launch();
+
+  expect(screen.getByText('Finding GPS')).toBeOnTheScreen();
+});

@@ -117,3 +117,11 @@ test('after "Allow Once" and a crash, the banner\'s button asks again', async ()
 
   expect(screen.queryByText("Distance can't be tracked")).toBeNull();
 });
+
+test('a minute with no fix shows "No GPS"', async () => {
+  await app.run({ metres: 300, finishingAt: '1:00' });
+
+  await app.waitUntil('2:00');
+
+  expect(screen.getByText('No GPS. Find open sky')).toBeOnTheScreen();
+});
