@@ -45,6 +45,7 @@ function dateBatch(step: Step, delivery: Fix[], now: EpochMs): DatedFix[] {
   const { fixClock, lastUsableFixAt, race } = step.live;
   const arrival = { now, firstBellAt: race.firstBellAt, lastUsableFixAt };
   const { clock, fixes } = dateFixes(fixClock, delivery, arrival);
+  // The last fix stays as old as it was, wherever the clock has gone.
   const stepBackMs = clock.steadyAheadMs - fixClock.steadyAheadMs;
   step.live = {
     ...step.live,

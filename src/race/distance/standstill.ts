@@ -26,18 +26,21 @@ export function standstillAt(fix: DatedFix): Standstill {
 /** Null while the runner is under way. */
 export function standstillAfter(path: Path, { receiver, isStopped }: Move): Standstill | null {
   const { standstill, end } = path;
-  const { previous, latest, legM, motion, meanSpeedMps } = receiver;
-  // The way to the first fix with a speed of 0 was still run.
-  const reportsHalt = previous.speedMps === 0 && meanSpeedMps !== null;
+  const { previous, latest, legM, motion } = receiver;
   // The place moves along with drift and hops, so that they never add up to leaving it.
   const standsHere = motion !== 'moving' && (isStopped || isHop(receiver));
-  if (!standstill && !standsHere && !reportsHalt) return null;
+  if (!standstill && !standsHere && !reportsHalt(receiver)) return null;
   if (flatMetresBetween(end, latest) >= LONGEST_HOP_M) return null;
   if (standsHere) return standstillAt(latest);
 
   const place = standstill ?? standstillAt(previous);
   const walked = { ...place, walkedM: motion === 'moving' ? place.walkedM + legM : 0 };
   return hasSetOff(walked, latest) ? null : walked;
+}
+
+/** The speed fell to 0 a fix ago. One that has long been 0 may only be unknown. */
+function reportsHalt({ previous, meanSpeedMps, motion }: Receiver): boolean {
+  return previous.speedMps === 0 && meanSpeedMps !== null && motion !== 'standing';
 }
 
 function hasSetOff(place: Standstill, fix: DatedFix): boolean {

@@ -77,16 +77,16 @@ test('one stray fix that reports a walking speed does not end a rest', () => {
   expect(measure(fixes).distanceM).toBeCloseTo(100, 1);
 });
 
-test('a speed that sticks at 0 mid-yard does not hold back the finish', () => {
-  const run = record(GOOD_PHONE, [{ metres: 201, mps: 3 }, { standSec: 60 }]);
+test.each([201, 204, 207, 210, 213])(
+  'a speed that sticks at 0 mid-yard does not hold back a finish after %d m',
+  (metres) => {
+    const run = record(GOOD_PHONE, [{ metres, mps: 3 }, { standSec: 60 }]);
 
-  expect(
-    measure(
-      changed(run, [30, 200], () => ({ speedMps: 0 })),
-      YARD,
-    ).finishedAtSec,
-  ).toBe(67);
-});
+    const fixes = changed(run, [30, 200], () => ({ speedMps: 0 }));
+
+    expect(measure(fixes, { yardDistanceM: metres - 1 }).finishedAtSec).toBe(metres / 3);
+  },
+);
 
 test('a long minimum step does not hold back a finish soon after a turn', () => {
   const phone = { speed: 'null', accuracyM: 30, everySec: 1 };
