@@ -19,12 +19,15 @@ export interface Corner {
 export function likeliestCorner(path: Path, receiver: Receiver): Corner | null {
   const { previous, latest, wobble } = receiver;
   const wasSkipped = secondsBetween(path.end, previous) > 0;
-  const candidates = [
+  const [likeliest = null] = [
     path.corner,
     path.midStep && { fix: path.midStep, smoothed: positionOf(path.midStep) },
     wasSkipped ? { fix: previous, smoothed: wobble.smoothed ?? positionOf(previous) } : null,
-  ].filter((corner) => corner !== null);
-  return candidates.sort((a, b) => viaM(path, b, latest) - viaM(path, a, latest))[0] ?? null;
+  ]
+    .filter((corner) => corner !== null)
+    .filter(({ fix }) => fitsSpeed(path.end, fix, receiver))
+    .sort((a, b) => viaM(path, b, latest) - viaM(path, a, latest));
+  return likeliest;
 }
 
 export function isRealCorner(path: Path, corner: Corner, receiver: Receiver): boolean {
@@ -32,8 +35,9 @@ export function isRealCorner(path: Path, corner: Corner, receiver: Receiver): bo
   const detourM = viaM(path, corner, latest) - flatMetresBetween(path.beforeEnd, latest);
   return (
     detourM > DETOUR_PER_WOBBLE * wobble.meanM &&
-    fitsSpeed(path.end, corner.fix, receiver) &&
-    fitsSpeed(corner.fix, latest, receiver)
+    fitsSpeed(corner.fix, latest, receiver) &&
+    isReachable(path.end, corner.fix) &&
+    isReachable(corner.fix, latest)
   );
 }
 
@@ -45,7 +49,6 @@ function viaM({ beforeEnd }: Path, { smoothed }: Corner, fix: DatedFix): number 
 /** A position that slides back and snaps forward makes a corner too, but too fast. */
 function fitsSpeed(from: DatedFix, to: DatedFix, receiver: Receiver): boolean {
   const { motion, meanSpeedMps, wobble } = receiver;
-  if (!isReachable(from, to)) return false;
   if (motion !== 'moving' || meanSpeedMps === null) return true;
   const farthestM = TOP_SPEED_PER_MEAN * meanSpeedMps * secondsBetween(from, to);
   return flatMetresBetween(from, to) <= farthestM + wobble.meanM;

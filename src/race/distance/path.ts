@@ -46,7 +46,8 @@ export function pathFrom(start: DatedFix): Path {
 export function pathAfter(before: Path, move: Move): Growth {
   const { receiver, toGoM } = move;
   const fix = receiver.latest;
-  const corner = move.isStopped ? null : likeliestCorner(before, receiver);
+  const isDrifting = move.isStopped && receiver.motion !== 'moving';
+  const corner = isDrifting ? null : likeliestCorner(before, receiver);
   const standstill = standstillAfter(before, move);
   let growth: Growth = { path: { ...before, corner, standstill }, accepted: [], addedM: 0 };
   const mayBeStill = standstill !== null || mayBeStopping(before, receiver);

@@ -1,12 +1,15 @@
 import type { Position } from '../../types/race';
 import type { DatedFix } from './fixClock';
 import { isGap, secondsBetween } from './fixQuality';
-import { offsetBetween, partWay, type Offset } from './geodesic';
+import { flatMetresBetween, offsetBetween, partWay, type Offset } from './geodesic';
 
 const MEMORY_SEC = 30;
 /** A fix farther out of line is a jump or a turn. */
 const WIDEST_M = 12;
+const CUT_TURN_SHARE = 0.9;
 const SHORTEST_SPACING_SEC = 0.5;
+
+type ThreeFixes = [DatedFix, DatedFix, DatedFix];
 
 /** How far a phone's fixes zigzag. Its claimed accuracy says little about that. */
 export interface Wobble {
@@ -20,10 +23,8 @@ export interface Wobble {
 
 export const NO_WOBBLE: Wobble = { meanM: 0, count: 0, offset: null, smoothed: null };
 
-export function wobbleAfter(
-  wobble: Wobble,
-  [before, middle, after]: [DatedFix, DatedFix, DatedFix],
-): Wobble {
+export function wobbleAfter(wobble: Wobble, fixes: ThreeFixes): Wobble {
+  const [before, middle, after] = fixes;
   const firstLegSec = secondsBetween(before, middle);
   const areNeighbours = firstLegSec > 0 && !isGap(before, middle) && !isGap(middle, after);
   if (!areNeighbours) return { ...wobble, smoothed: null };
@@ -34,9 +35,10 @@ export function wobbleAfter(
   const offM = Math.hypot(offset.eastM, offset.northM);
   if (offM > WIDEST_M) return { ...wobble, smoothed: null };
 
+  const isNoise = !isBend(wobble.offset, offset) && !cutsTurn(fixes);
   // Fixes under a second apart share most of their error, which hides it.
   const spacingSec = Math.max(bothLegsSec / 2, SHORTEST_SPACING_SEC);
-  const wobbleM = isBend(wobble.offset, offset) ? 0 : offM / Math.min(spacingSec, 1) ** 2;
+  const wobbleM = isNoise ? offM / Math.min(spacingSec, 1) ** 2 : 0;
   const count = wobble.count + 1;
   const weight = Math.max(spacingSec / MEMORY_SEC, 1 / count);
   const meanM = weight * wobbleM + (1 - weight) * wobble.meanM;
@@ -46,4 +48,10 @@ export function wobbleAfter(
 /** Through a bend, one fix after another lies to the same side. */
 function isBend(earlier: Offset | null, later: Offset): boolean {
   return earlier !== null && earlier.eastM * later.eastM + earlier.northM * later.northM >= 0;
+}
+
+/** Noise makes the way longer than the phone's speed says. A turn between fixes makes it shorter. */
+function cutsTurn([before, middle, after]: ThreeFixes): boolean {
+  const metres = flatMetresBetween(before, middle) + flatMetresBetween(middle, after);
+  return metres < CUT_TURN_SHARE * (middle.speedMps ?? 0) * secondsBetween(before, after);
 }

@@ -105,3 +105,24 @@ test('a position that slides back and snaps forward makes no corner', () => {
 
   expect(measure(fixes).distanceM).toBeLessThan(1.03 * 410);
 });
+
+test('two fixes a second that share most of their error are within 3%', () => {
+  const scatter = scatterOf(0.25);
+  let error = [0, 0];
+  const jitter = () => (error = scatter().map((offM, axis) => offM + 0.8 * error[axis]));
+
+  const fixes = record({ ...GOOD_PHONE, everySec: 0.5 }, [{ metres: 500, mps: 1, jitter }]);
+
+  expect(measure(fixes).distanceM).toBeLessThan(1.03 * 500);
+});
+
+test.each([
+  ['a fix every 5 s', { everySec: 5 }, {}],
+  ['fixes scattered by 2 m', {}, { jitter: scatterOf(2) }],
+])('most of the garden laps count with %s', (_, phone, noise) => {
+  const legs = [{ metres: 3200, mps: 2.5, ...noise }];
+
+  const fixes = record({ ...GOOD_PHONE, ...phone }, legs, { course: garden });
+
+  expect(measure(fixes).distanceM).toBeGreaterThan(0.65 * 3200);
+});
