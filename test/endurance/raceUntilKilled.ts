@@ -5,7 +5,8 @@ import { aFormat, FIRST_BELL_AT } from '../builders/records';
 import { createFakePhone } from '../fakes/fakePhone';
 import { createNodeClock } from '../fakes/nodeClock';
 
-const SPEED_MPS = 3;
+// In a rest, only a move of 3 m or more is written.
+const SPEED_MPS = 3.1;
 const MOST_FIXES = 100_000;
 
 async function main(file, startAt) {
