@@ -38,7 +38,7 @@ export default function RunningScreen() {
 }
 
 const styles = StyleSheet.create({
-  // Kept free, so that no figure jumps when an alert appears.
-  alertSlot: { minHeight: 48, gap: space.small },
+  // Kept free, so that no figure jumps when an alert of two lines appears.
+  alertSlot: { minHeight: 62, gap: space.small },
   main: { flexGrow: 1, justifyContent: 'center', gap: space.gutter, paddingBottom: space.medium },
 });
