@@ -1,18 +1,17 @@
 import type { WorkoutPoint } from '../types/companions';
 import type { SqlConnection } from '../types/devices';
 import type { EpochMs, Yard } from '../types/race';
-import { RACE_KEY } from './rows';
+import { ACCEPTED_POINTS, withRisingTimes } from './trackPoints';
 
 /** A yard's accepted points. No vertical accuracy is stored, so the horizontal one serves twice. */
-export function loadWorkoutRoute(sql: SqlConnection, yard: Yard): Promise<WorkoutPoint[]> {
-  return sql.getAllAsync<WorkoutPoint>(
+export async function loadWorkoutRoute(sql: SqlConnection, yard: Yard): Promise<WorkoutPoint[]> {
+  const points = await sql.getAllAsync<WorkoutPoint>(
     `SELECT t, lat, lon, accuracy_m AS accuracyM, IFNULL(altitude_m, 0) AS altitudeM,
        IIF(altitude_m IS NULL, -1, accuracy_m) AS altitudeAccuracyM
-     FROM track_points
-     WHERE race_key = ${RACE_KEY} AND yard_index = ? AND accepted
-     ORDER BY sequence`,
+     ${ACCEPTED_POINTS}`,
     [yard.raceId, yard.index],
   );
+  return withRisingTimes(points, yard);
 }
 
 export async function markSavedToHealth(

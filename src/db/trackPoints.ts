@@ -1,9 +1,12 @@
 import type { SqlConnection } from '../types/devices';
-import type { RoutePoint, TrackPoint, Yard } from '../types/race';
+import type { EpochMs, RoutePoint, TrackPoint, Yard } from '../types/race';
 import { RACE_KEY } from './rows';
 
 /** Keeps a statement well under SQLite's limit on parameters. */
 const POINTS_PER_STATEMENT = 200;
+
+export const ACCEPTED_POINTS = `
+  FROM track_points WHERE race_key = ${RACE_KEY} AND yard_index = ? AND accepted ORDER BY sequence`;
 
 /** Of two points with one sequence, the later replaces the earlier. */
 export async function saveTrackPoints(
@@ -34,21 +37,33 @@ export async function saveTrackPoints(
 }
 
 /** A yard's accepted points, in order. */
-export function loadRoutePoints(sql: SqlConnection, yard: Yard): Promise<RoutePoint[]> {
-  return sql.getAllAsync<RoutePoint>(
-    `SELECT t, lat, lon, altitude_m AS altitudeM FROM track_points
-     WHERE race_key = ${RACE_KEY} AND yard_index = ? AND accepted
-     ORDER BY sequence`,
+export async function loadRoutePoints(sql: SqlConnection, yard: Yard): Promise<RoutePoint[]> {
+  const points = await sql.getAllAsync<RoutePoint>(
+    `SELECT t, lat, lon, altitude_m AS altitudeM ${ACCEPTED_POINTS}`,
     [yard.raceId, yard.index],
   );
+  return withRisingTimes(points, yard);
 }
 
-/** How many seconds of a yard have an accepted point. */
+/** How many different seconds those points have. */
 export async function countRouteSeconds(sql: SqlConnection, yard: Yard): Promise<number> {
-  const [row] = await sql.getAllAsync<{ seconds: number }>(
-    `SELECT count(DISTINCT CAST(t / 1000 AS INTEGER)) AS seconds FROM track_points
-     WHERE race_key = ${RACE_KEY} AND yard_index = ? AND accepted`,
+  // As one value, which is far quicker to fetch than a row for each.
+  const [row] = await sql.getAllAsync<{ times: string }>(
+    `SELECT json_group_array(t) AS times FROM (SELECT t ${ACCEPTED_POINTS})`,
     [yard.raceId, yard.index],
   );
-  return row?.seconds ?? 0;
+  const points = (JSON.parse(row?.times ?? '[]') as EpochMs[]).map((t) => ({ t }));
+  return new Set(withRisingTimes(points, yard).map(({ t }) => Math.floor(t / 1000))).size;
+}
+
+/** Where the phone's clock stepped back, the times stand still until it has caught up. */
+export function withRisingTimes<Point extends { t: EpochMs }>(
+  points: Point[],
+  yard: Yard,
+): Point[] {
+  let t = yard.startAt;
+  return points.map((point) => {
+    t = Math.min(Math.max(t, point.t), yard.finishedAt ?? Infinity);
+    return t === point.t ? point : { ...point, t };
+  });
 }

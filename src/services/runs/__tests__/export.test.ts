@@ -109,3 +109,31 @@ test('no two records of a .fit share a second when the phone took two fixes a se
   const times = records.map(({ timestamp }) => Number(timestamp));
   expect(times).toEqual([...new Set(times)]);
 });
+
+describe('after the clock has stepped back to before the bell, time never runs backwards', () => {
+  let race;
+  const sorted = (times) => [...times].sort((a, b) => a - b);
+
+  beforeEach(async () => {
+    race = await startRace({ platform: 'ios' });
+    await race.run({ metres: 60, finishingAt: '0:20' });
+    race.clock.stepBack(30_000);
+    await race.runner.runUntil(race.at('0:40'), 150);
+    await race.quit();
+  });
+
+  test('in a .fit', async () => {
+    await share(race, 'fit');
+
+    const { records } = await readFit(race.phone.log.shared[0].bytes);
+    const times = records.map(({ timestamp }) => Number(timestamp));
+    expect(times).toEqual(sorted(times));
+  });
+
+  test('in Health', async () => {
+    await race.services.health.save(race.live().race);
+
+    const times = race.phone.companions.health.workouts()[0].yards[0].route.map(({ t }) => t);
+    expect(times).toEqual(sorted(times));
+  });
+});
