@@ -12,7 +12,7 @@ export type RaceChanges = Omit<Step, 'cues'>;
 /** In a rest, most fixes change only the time of the last fix, which a resume does not need. */
 export function isWorthSaving({ live, points }: RaceChanges, saved: LiveRace | null): boolean {
   if (!saved || points.length > 0) return true;
-  return differs(live, { ...saved, lastUsableFixAt: live.lastUsableFixAt });
+  return live !== saved && differs(live, { ...saved, lastUsableFixAt: live.lastUsableFixAt });
 }
 
 /**

@@ -61,7 +61,7 @@ export function createRaceEvents({
       inTurn(
         () => cues.play(step.cues),
         () => cues.prepareNext(),
-        () => backupBells.update(),
+        () => backupBells.updateIfDue(),
         () => step.cues.some(isTimed) && backupBells.dismissRung(),
         () => alertNotices.dismissEnded(),
         () => lostLocation.checkIfDue(),

@@ -7,6 +7,7 @@ import {
   trackingStoppedBackups,
   type BackupBell,
 } from '../../race/backupBells';
+import { nextTimedCueAt } from '../../race/cues';
 import type { LiveRace } from '../../race/liveRace';
 import { canNotificationsRing } from '../../race/readiness';
 import { timedCuesAfter, type TimedCue } from '../../race/schedule';
@@ -23,6 +24,7 @@ import { createBookingLedger } from './bookingLedger';
 const TAKE_OVER_BEFORE_MS = 1500;
 const WAIT_FOR_PLAYBACK_MS = 2000;
 const STILL_RINGING_MS = 10_000;
+const NOTICE_ZONE_CHANGE_WITHIN_MS = 10_000;
 
 /**
  * Keeps a notification booked for each coming cue, so that a dead app rings on the second.
@@ -30,6 +32,8 @@ const STILL_RINGING_MS = 10_000;
  */
 export interface BackupBellService {
   update: () => void;
+  /** Costs next to nothing between the instants at which a booking can change. */
+  updateIfDue: () => void;
   /** Cancels the notification of a cue that the runner has heard. */
   confirmHeard: (cue: TimedCue) => void;
   /** True where the phone may mute the app unseen, and a notification is the surer way to ring. */
@@ -47,6 +51,7 @@ export function createBackupBellService(devices: Devices, stores: Stores): Backu
   const ledger = createBookingLedger(devices);
   const alarm = createAlarm(clock, update);
   let backups: BackupBell[] = [];
+  let upToDate = { from: 0, until: 0 };
 
   function ringInPlaceOfApp(): boolean {
     const mayBeMuted =
@@ -84,9 +89,12 @@ export function createBackupBellService(devices: Devices, stores: Stores): Backu
     backups = [...unconfirmed, ...ahead.map((backup) => takeOverIfDue(backup, now))];
     ledger.match(backups, now);
 
+    if (!live) return alarm.clear();
     const takeOvers = ahead.map((backup) => takeOverAt(backup, now)).filter((at) => at > now);
-    if (!live) alarm.clear();
-    else alarm.setFor(Math.min(nextRenewalAt(live.race, now), ...takeOvers));
+    const nextAt = Math.min(nextRenewalAt(live.race, now), ...takeOvers);
+    alarm.setFor(nextAt);
+    const until = Math.min(nextAt, nextTimedCueAt(live), now + NOTICE_ZONE_CHANGE_WITHIN_MS);
+    upToDate = { from: now, until };
   }
 
   function isOutdated(id: string): boolean {
@@ -112,6 +120,10 @@ export function createBackupBellService(devices: Devices, stores: Stores): Backu
 
   return {
     update,
+    updateIfDue() {
+      const now = clock.now();
+      if (now < upToDate.from || now >= upToDate.until) update();
+    },
     confirmHeard(cue) {
       backups = backups.filter(({ id }) => id !== backupId(cue));
       update();
