@@ -11,8 +11,7 @@ export type RaceChanges = Omit<Step, 'cues'>;
 
 /** In a rest, most fixes change only the time of the last fix, which a resume does not need. */
 export function isWorthSaving({ live, points }: RaceChanges, saved: LiveRace | null): boolean {
-  if (!saved || points.length > 0) return true;
-  return live !== saved && differs(live, { ...saved, lastUsableFixAt: live.lastUsableFixAt });
+  return points.length > 0 || differsBeyond('lastUsableFixAt', live, saved);
 }
 
 /**
@@ -25,21 +24,24 @@ export async function saveRaceChanges(
   saved: LiveRace | null,
 ): Promise<void> {
   const { race, yard, ...memory } = live;
-  if (differs(race, { ...saved?.race, totalDistanceM: race.totalDistanceM }))
-    await saveRace(sql, race);
+  if (differsBeyond('totalDistanceM', race, saved?.race)) await saveRace(sql, race);
   await sql.runAsync(
     `INSERT OR REPLACE INTO live_race (only_row, race_key, covered_m, progress)
      VALUES (1, ${RACE_KEY}, ?, ?)`,
     [race.id, metresCovered(live), JSON.stringify(memory)],
   );
   for (const doneYard of doneYards) await saveYard(sql, doneYard);
-  if (yard && differs(yard, { ...saved?.yard, distanceM: yard.distanceM }))
-    await saveYard(sql, yard);
+  if (yard && differsBeyond('distanceM', yard, saved?.yard)) await saveYard(sql, yard);
   await saveTrackPoints(sql, race.id, points);
 }
 
-function differs(value: object, other: object): boolean {
-  return JSON.stringify(value) !== JSON.stringify(other);
+function differsBeyond<Record extends object>(
+  field: keyof Record,
+  record: Record,
+  saved: Record | null | undefined,
+): boolean {
+  const withoutField = (each: Record) => JSON.stringify({ ...each, [field]: undefined });
+  return !saved || (record !== saved && withoutField(record) !== withoutField(saved));
 }
 
 /** Reads three rows, however long the race has run. A damaged Race over is not reopened. */

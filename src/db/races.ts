@@ -51,6 +51,11 @@ export async function loadRuns(sql: SqlConnection): Promise<Run[]> {
   return rows.map(withFormat);
 }
 
+export async function isRaceStored(sql: SqlConnection, id: string): Promise<boolean> {
+  const rows = await sql.getAllAsync('SELECT 1 FROM races WHERE id = ?', [id]);
+  return rows.length > 0;
+}
+
 /** Deletes its yards and points too. */
 export async function deleteRace(sql: SqlConnection, id: string): Promise<void> {
   await sql.runAsync('DELETE FROM races WHERE id = ?', [id]);

@@ -14,8 +14,8 @@ export const files: Files = {
       write: (bytes) => handle.writeBytes(bytes),
       close: () => handle.close(),
       discard() {
-        file.delete();
         handle.close();
+        if (file.exists) file.delete();
       },
     };
   },

@@ -1,18 +1,18 @@
 import type { EpochMs, Yard } from '../types/race';
-import { MINUTE_MS } from '../utils/time';
+import { hasPassed, MINUTE_MS } from '../utils/time';
 import { alertAt, ALERTS, alertsBeginAt, hasFallenSilent, type Alert } from './alerts';
 import { activeYard, NO_ALERTS, type AlertMemory, type LiveRace } from './liveRace';
 import type { Step } from './step';
 
 const REPEAT_FOR_MS = 10 * MINUTE_MS;
-const FIRST_FIX_WITHIN_MS = 15_000;
+const NEXT_FIX_WITHIN_MS = 15_000;
 
 /** Notes which alert holds, and adds its cue if it is time to tell the runner. */
 export function addAlertCues(step: Step, now: EpochMs): void {
   const yard = activeYard(step.live);
   if (!yard) return remember(step, NO_ALERTS);
   if (step.doneYards.length > 0) remember(step, NO_ALERTS);
-  if (isAwaitingFirstFix(step.live, now)) return;
+  if (isCatchingUp(step.live, now)) return;
 
   addGpsBack(step, yard, now);
   const name = alertAt(step.live, now);
@@ -21,7 +21,9 @@ export function addAlertCues(step: Step, now: EpochMs): void {
   remember(step, { current: name && { name, since } });
 
   if (!name || hasFallenSilent(name, yard, now)) return;
-  if (now < repeatAt(step.live.alerts, name) || now > since + REPEAT_FOR_MS) return;
+  // Counted from its last telling in this yard, so an alert that comes and goes does not nag.
+  const isDue = hasPassed(ALERTS[name].everyMs, toldAt[name] ?? -Infinity, now);
+  if (!isDue || now > since + REPEAT_FOR_MS) return;
   step.cues.push({ kind: ALERTS[name].cue });
   remember(step, { toldAt: { ...toldAt, [name]: now } });
 }
@@ -31,7 +33,8 @@ export function nextAlertCheckAt(live: LiveRace, now: EpochMs): EpochMs {
   const yard = activeYard(live);
   if (!yard) return Infinity;
   const instants = Object.values(alertsBeginAt(live, yard));
-  if (live.alerts.current) instants.push(repeatAt(live.alerts, live.alerts.current.name));
+  const { current, toldAt } = live.alerts;
+  if (current) instants.push((toldAt[current.name] ?? -Infinity) + ALERTS[current.name].everyMs);
   return Math.min(...instants.filter((at) => at > now));
 }
 
@@ -43,15 +46,14 @@ function addGpsBack(step: Step, yard: Yard, now: EpochMs): void {
   remember(step, { toldAt: others });
 }
 
-/** Just after a relaunch, the stored position is old because the app was dead, not the GPS. */
-function isAwaitingFirstFix({ launchedAt, lastUsableFixAt }: LiveRace, now: EpochMs): boolean {
-  const isRecent = (at: EpochMs | null) => at !== null && now - at < FIRST_FIX_WITHIN_MS;
-  return isRecent(launchedAt) && !isRecent(lastUsableFixAt);
-}
-
-/** Counted from its last telling in this yard, so an alert that comes and goes does not nag. */
-function repeatAt({ toldAt }: AlertMemory, name: Alert): EpochMs {
-  return (toldAt[name] ?? -Infinity) + ALERTS[name].everyMs;
+/** Just after a relaunch or a gap, the distance is about to catch up with the runner. */
+function isCatchingUp(
+  { trackingSince, lastUsableFixAt, whereabouts }: LiveRace,
+  now: EpochMs,
+): boolean {
+  const isRecent = (at: EpochMs | null) => at !== null && !hasPassed(NEXT_FIX_WITHIN_MS, at, now);
+  if (!isRecent(lastUsableFixAt)) return isRecent(trackingSince);
+  return whereabouts.doubt !== null && !whereabouts.doubt.isJump;
 }
 
 function remember(step: Step, changes: Partial<AlertMemory>): void {

@@ -55,10 +55,15 @@ function alertsThatApply(live: LiveRace, yard: Yard, now: EpochMs): Alert[] {
 }
 
 /** The earliest instants of the alerts that time alone can bring on. */
-export function alertsBeginAt({ lastUsableFixAt }: LiveRace, { startAt, cutoffAt }: Yard) {
+export function alertsBeginAt(
+  { lastUsableFixAt, odometer }: LiveRace,
+  { startAt, cutoffAt }: Yard,
+) {
+  // Until the yard has a fix of its own, the minute without one runs from the bell.
+  const lastFixAt = odometer.track ? lastUsableFixAt : null;
   return {
     notStarted: startAt + SET_OFF_WITHIN_MS,
-    noGps: Math.max(startAt, lastUsableFixAt ?? startAt) + NO_GPS_AFTER_MS,
+    noGps: (lastFixAt ?? startAt) + NO_GPS_AFTER_MS,
     behindPace: startAt + (cutoffAt - startAt) / 4,
   };
 }

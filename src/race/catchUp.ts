@@ -1,7 +1,7 @@
 import type { EpochMs, Fix } from '../types/race';
 import { addAlertCues, nextAlertCheckAt } from './alertCues';
 import { applyFixes } from './applyFixes';
-import { isAlertCue, isTimed, nextTimedCueAt, timedCueToPlay } from './cues';
+import { isTimed, nextTimedCueAt, timedCueToPlay } from './cues';
 import { activeYard, hasEnded, metresCovered, type LiveRace } from './liveRace';
 import { stepTo, type Step } from './step';
 import { doubtEndsAt, VERDICT_WAIT_MS } from './verdict';
@@ -27,8 +27,9 @@ export function catchUp(live: LiveRace, fixes: Fix[], now: EpochMs): Step {
  * notifications, so none is played. Nor is a miss, unless fixes came with the launch to decide it.
  */
 export function resume(live: LiveRace, fixes: Fix[], now: EpochMs): Step {
-  const step = catchUp({ ...live, launchedAt: now }, fixes, now);
-  const cues = step.cues.filter((cue) => (fixes.length > 0 ? !isTimed(cue) : isAlertCue(cue)));
+  const step = catchUp({ ...live, trackingSince: now }, fixes, now);
+  const hasEndedEarlier = hasEnded(step.live.race) && fixes.length === 0;
+  const cues = hasEndedEarlier ? [] : step.cues.filter((cue) => !isTimed(cue));
   return { ...step, cues };
 }
 

@@ -22,8 +22,8 @@ export interface RaceMemory {
   lastUsableFixAt: EpochMs | null;
   /** Timed cues up to this instant are over, even if the clock steps back. */
   cuedUntil: EpochMs;
-  /** When the present process created or resumed the race. */
-  launchedAt: EpochMs;
+  /** Since when the present process could have had fixes. */
+  trackingSince: EpochMs;
   alerts: AlertMemory;
   /** How far into its yard the latest "Turn around" was said. */
   turnaroundAtM: number;
@@ -62,7 +62,7 @@ export function createLiveRace(
     odometer: ODOMETER_AT_BELL,
     lastUsableFixAt: null,
     cuedUntil: now,
-    launchedAt: now,
+    trackingSince: now,
     alerts: NO_ALERTS,
     turnaroundAtM: 0,
   };

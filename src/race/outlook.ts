@@ -6,9 +6,10 @@ import { activeYard, metresToGo, type LiveRace } from './liveRace';
 export function expectedRestMs(live: LiveRace): number | null {
   const yard = activeYard(live);
   const speedMps = movingSpeedMps(live.odometer);
-  if (!yard || speedMps === null || live.lastUsableFixAt === null) return null;
-  // From the last fix, as the distance is. From now, late fixes would look like lost time.
-  return yard.cutoffAt - live.lastUsableFixAt - (metresToGo(live) / speedMps) * 1000;
+  const lastTrusted = live.whereabouts.last;
+  if (!yard || speedMps === null || !lastTrusted) return null;
+  // From that fix, as the distance is. From now, late fixes would look like lost time.
+  return yard.cutoffAt - lastTrusted.t - (metresToGo(live) / speedMps) * 1000;
 }
 
 export function slowestSpeedMps(format: Pick<Format, 'yardDistanceM' | 'intervalSec'>): number {

@@ -50,7 +50,8 @@ export function doubtEndsAt(live: LiveRace): EpochMs {
   const { doubt } = live.whereabouts;
   if (!doubt) return Infinity;
   const verdictAt = (activeYard(live)?.cutoffAt ?? Infinity) + VERDICT_WAIT_MS;
-  if (doubt.isJump) return verdictAt;
+  // Only a finish cannot wait for the next fix: the runner may have gone indoors.
+  if (doubt.isJump || !doubt.finish) return verdictAt;
   return Math.min((live.lastUsableFixAt ?? doubt.latest.t) + NEXT_FIX_WAIT_MS, verdictAt);
 }
 

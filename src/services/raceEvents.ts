@@ -65,6 +65,7 @@ export function createRaceEvents({
         () => step.cues.some(isTimed) && backupBells.dismissRung(),
         () => alertNotices.dismissEnded(),
         () => lostLocation.checkIfDue(),
+        () => lostLocation.tellIfBack(),
         () => phoneState.readIfDue(),
         () => companions.tapForVerdict(step),
         () => companions.update(),

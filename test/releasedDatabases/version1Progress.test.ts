@@ -121,3 +121,15 @@ test('an ended race still opens on Race over', async () => {
 
   expect(race.live().race).toMatchObject({ endReason: 'quit', endedAt: race.at('5:30') });
 });
+
+test('a stop before the upgrade does not count as slow running', async () => {
+  const { race } = await upgrade(`
+    UPDATE track_points SET t = t - 200000 WHERE race_key = 2 AND sequence = 0;
+    UPDATE live_race SET progress = json_set(progress,
+      '$.odometer.track.origin.t', progress ->> '$.odometer.track.origin.t' - 200000);
+  `);
+
+  await race.run({ metres: 40, finishingAt: '5:40' });
+
+  expect(movingSpeedMps(race.live().odometer)).toBeGreaterThan(2.5);
+});

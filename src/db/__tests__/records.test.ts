@@ -1,4 +1,4 @@
-import { aFormat, aRun, aYard } from '../../../test/builders/records';
+import { aFormat, aRun, aYard, FIRST_BELL_AT } from '../../../test/builders/records';
 import { openNodeSqlite } from '../../../test/fakes/nodeSqlite';
 import { createDatabase } from '../database';
 import { loadDefaultFormat, saveFormat } from '../formats';
@@ -11,7 +11,7 @@ const unended = { state: 'corral', endedAt: null, endReason: null };
 const aPoint = (changes) => ({
   yardIndex: 1,
   sequence: 0,
-  t: 1000,
+  t: FIRST_BELL_AT + 1000,
   lat: 52.334123456789,
   lon: -4.865123456789,
   accuracyM: 4,
@@ -52,7 +52,7 @@ test('a route holds the accepted points, exactly as recorded', async () => {
   await saveTrackPoints(sql, 'run', [aPoint(), aPoint({ sequence: 1, accepted: false })]);
 
   expect(await loadRoutePoints(sql, aYard())).toEqual([
-    { t: 1000, lat: 52.334123456789, lon: -4.865123456789, altitudeM: null },
+    { t: FIRST_BELL_AT + 1000, lat: 52.334123456789, lon: -4.865123456789, altitudeM: null },
   ]);
 });
 

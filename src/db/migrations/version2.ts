@@ -13,7 +13,7 @@ const NEW_COLUMNS = `
 const ALERTS_OF_RACE_UNDER_WAY = `
   UPDATE live_race SET progress = json_set(
     json_remove(progress, '$.lastStoppedShortCueAt'),
-    '$.launchedAt', progress ->> 'createdAt',
+    '$.trackingSince', progress ->> 'createdAt',
     '$.alerts', json('{"current":null,"toldAt":{}}'),
     '$.turnaroundAtM', (
       SELECT (format_snapshot ->> 'yardDistanceM') / 2 FROM races

@@ -54,14 +54,25 @@ export async function upgradeProgress(sql: SqlConnection): Promise<void> {
     whereabouts: { last: track ? lastFixOf(track) : chair, areFixesRare: false, doubt: null },
     odometer: {
       nextSequence: odometer.pointCount + (track ? 0 : 1),
-      track: track && upgradeTrack(track, odometer.start),
+      track: track && upgradeTrack(track, odometer.start, await movingSecOf(sql, row)),
     },
   };
   await sql.runAsync('UPDATE live_race SET progress = ?', [JSON.stringify(progress)]);
   if (isRunning && !track) await freeFirstSequence(sql, row);
 }
 
-function upgradeTrack(track: OldTrack, start: Place | null) {
+/** Version 1 did not time its stops. A long wait between two accepted points is taken for one. */
+async function movingSecOf(sql: SqlConnection, row: LiveRow): Promise<number> {
+  const [total] = await sql.getAllAsync<{ seconds: number }>(
+    `SELECT total(min(ms, 30000)) / 1000 AS seconds FROM (
+       SELECT t - lag(t) OVER (ORDER BY sequence) AS ms FROM track_points
+       WHERE race_key = ? AND yard_index = ? AND accepted)`,
+    [row.raceKey, row.yardIndex],
+  );
+  return total?.seconds ?? 0;
+}
+
+function upgradeTrack(track: OldTrack, start: Place | null, movingSec: number) {
   const { origin, tip, progress, meanSpeedMps } = track;
   const latest = lastFixOf(track);
   const wobble = { meanM: 0, count: 0, offset: null, smoothed: null };
@@ -73,6 +84,7 @@ function upgradeTrack(track: OldTrack, start: Place | null) {
       previous: latest,
       latest,
       legM: 0,
+      isLongLeg: false,
       longLegFrom: null,
       wobble,
       meanSpeedMps,
@@ -82,8 +94,7 @@ function upgradeTrack(track: OldTrack, start: Place | null) {
       state: latest.t >= progress.stoppedAt ? 'stopped' : 'moving',
       here: positionOf(latest),
       mark: { ...positionOf(progress.latest), steadyMs: progress.latest.t },
-      // Version 1 did not time the stops before this.
-      movingSec: (progress.latest.t - origin.t) / 1000,
+      movingSec,
     },
     path: {
       end: asFix(start ?? tip),

@@ -2,6 +2,7 @@ import type { EpochMs, Fix } from '../../types/race';
 
 /** A fix may take this long to arrive, so a smaller difference cannot be told from delivery. */
 const DELIVERY_MS = 5000;
+const JITTER_MS = 1000;
 const SHORT_PROOF = { deliveries: 2, ms: 2000 };
 // Taking late fixes for a wrong clock would move a finish past the cutoff.
 const LONG_PROOF = { deliveries: 5, ms: 60_000 };
@@ -70,12 +71,11 @@ function compareClocks(
 
   const { now } = arrival;
   const ageMs = now - newest.t;
-  const agreesWith = ({ aheadMs }: { aheadMs: number }) => Math.abs(ageMs - aheadMs) <= DELIVERY_MS;
   // No fix arrives before it is taken, so the youngest one is nearest the truth.
-  if (agreesWith(clock)) return { clock: setAhead(clock, Math.min(clock.aheadMs, ageMs)) };
+  if (fitsClock(ageMs, clock)) return { clock: setAhead(clock, Math.min(clock.aheadMs, ageMs)) };
 
   const earlier = clock.suspected;
-  if (!earlier || !agreesWith(earlier)) {
+  if (!earlier || Math.abs(ageMs - earlier.aheadMs) > DELIVERY_MS) {
     const misdated = couldBeLate(newest.t + clock.aheadMs, arrival) ? null : oldest;
     const since = { now, timestamp: newest.t };
     return { clock: { ...clock, suspected: { aheadMs: ageMs, deliveries: 1, since, misdated } } };
@@ -90,6 +90,15 @@ function compareClocks(
   // These fixes were measured as they came, so the correction is no gap between them.
   const steadyAheadMs = clock.steadyAheadMs - (corrected.aheadMs - clock.aheadMs);
   return { clock: { ...corrected, steadyAheadMs } };
+}
+
+/** Whether a delivery whose newest fix is this old, by its timestamp, needs no other explanation. */
+function fitsClock(ageMs: number, { aheadMs }: FixClock): boolean {
+  if (ageMs > aheadMs + DELIVERY_MS) return false;
+  // Dated in the future: that fits only a clock already known to be about that slow.
+  if (ageMs < 0) return ageMs >= aheadMs - JITTER_MS;
+  // Dated in the past: a clock that was slow may have been put right.
+  return aheadMs >= -JITTER_MS;
 }
 
 function setAhead(clock: FixClock, aheadMs: number): FixClock {

@@ -23,7 +23,7 @@ export const NO_PACE: Pace = { splits: [], movingMps: null };
 
 /** The pace once the distance has grown. */
 export function paceAfter({ splits }: Pace, split: Split, movingSec: number): Pace {
-  const movingMps = movingSec >= SHORTEST_AVERAGE_SEC ? split.distanceM / movingSec : null;
+  const movingMps = split.distanceM / Math.max(movingSec, SHORTEST_AVERAGE_SEC);
   const latest = splits.at(-1);
   if (latest && secondsBetween(latest, split) < SPLIT_EVERY_SEC) return { splits, movingMps };
 

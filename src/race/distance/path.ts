@@ -3,7 +3,7 @@ import { isRealCorner, likeliestCorner, type Corner } from './corner';
 import type { DatedFix } from './fixClock';
 import { accuracyOf, isReachable, secondsBetween } from './fixQuality';
 import { flatMetresBetween, metresBetween, positionOf } from './geodesic';
-import { isLongLeg, type Receiver } from './receiver';
+import { LONG_LEG_M, type Receiver } from './receiver';
 import { standstillAfter, standstillAt, type Standstill } from './standstill';
 
 const STEP_PER_WOBBLE = 6;
@@ -74,12 +74,17 @@ function mayBeStopping({ beforeEnd, end }: Path, receiver: Receiver): boolean {
 }
 
 /** No minimum holds back a finish, but a standing runner's drift across the line is no finish. */
-function stepsOverLine({ end }: Path, { receiver, isStopped, toGoM }: Move): boolean {
+function stepsOverLine({ beforeEnd, end }: Path, { receiver, isStopped, toGoM }: Move): boolean {
+  const { latest, legM, motion } = receiver;
+  const hasHoppedBack =
+    flatMetresBetween(beforeEnd, end) > LONG_LEG_M.sudden &&
+    flatMetresBetween(beforeEnd, latest) < AT_THE_LINE_M;
+  if (hasHoppedBack && motion !== 'moving') return false;
   // A frozen position may catch up only once the runner stands.
-  const isSettingOff = !isStopped && (receiver.motion !== 'standing' || isLongLeg(receiver));
+  const isSettingOff = !isStopped && (motion !== 'standing' || legM > LONG_LEG_M.anyTime);
   // So short a walk cannot be told from drift, and the runner gets the benefit of the doubt.
   const isAtTheLine = toGoM <= AT_THE_LINE_M;
-  return (isSettingOff || isAtTheLine) && flatMetresBetween(end, receiver.latest) >= toGoM;
+  return (isSettingOff || isAtTheLine) && flatMetresBetween(end, latest) >= toGoM;
 }
 
 function accept({ path, accepted, addedM }: Growth, fix: DatedFix, beforeEnd: Position): Growth {

@@ -6,7 +6,8 @@ import { NO_WOBBLE, wobbleAfter, type Wobble } from './wobble';
 
 const SLOWEST_MOVE_MPS = 0.15;
 const SPEED_MEMORY_SEC = 10;
-const LONG_LEG_M = 25;
+export const LONG_LEG_M = { anyTime: 25, sudden: 12 };
+const STILL_LEG_M = 2;
 
 /** What the phone's reported speed says of the runner. */
 export type Motion = 'moving' | 'unsure' | 'standing';
@@ -18,6 +19,7 @@ export interface Receiver {
   latest: DatedFix;
   /** From the one to the other. */
   legM: number;
+  isLongLeg: boolean;
   /** Where the last long leg before that one began. */
   longLegFrom: Position | null;
   wobble: Wobble;
@@ -31,6 +33,7 @@ export function receiverFrom(start: DatedFix): Receiver {
     previous: start,
     latest: start,
     legM: 0,
+    isLongLeg: false,
     longLegFrom: null,
     wobble: NO_WOBBLE,
     meanSpeedMps: null,
@@ -40,19 +43,18 @@ export function receiverFrom(start: DatedFix): Receiver {
 
 export function receiverAfter(before: Receiver, fix: DatedFix): Receiver {
   const meanSpeedMps = meanSpeedAfter(before, fix);
+  const legM = flatMetresBetween(before.latest, fix);
+  const isSudden = before.legM < STILL_LEG_M || isGap(before.latest, fix);
   return {
     previous: before.latest,
     latest: fix,
-    legM: flatMetresBetween(before.latest, fix),
-    longLegFrom: isLongLeg(before) ? positionOf(before.previous) : before.longLegFrom,
+    legM,
+    isLongLeg: legM > (isSudden ? LONG_LEG_M.sudden : LONG_LEG_M.anyTime),
+    longLegFrom: before.isLongLeg ? positionOf(before.previous) : before.longLegFrom,
     wobble: wobbleAfter(before.wobble, [before.previous, before.latest, fix]),
     meanSpeedMps,
     motion: motionOf(meanSpeedMps, before.latest, fix),
   };
-}
-
-export function isLongLeg({ legM }: Receiver): boolean {
-  return legM > LONG_LEG_M;
 }
 
 function meanSpeedAfter({ meanSpeedMps, latest }: Receiver, fix: DatedFix): number | null {

@@ -10,7 +10,7 @@ const JUMP_SEC_PER_METRE = 0.5;
 const LONGEST_JUMP_SEC = { atStart: 15, midYard: 120 };
 const LONGEST_FREEZE_SEC = 90;
 const WALKING_MPS = 0.5;
-const IN_THE_CHAIR = { jitterM: 15, settledM: 3, settleSec: 60 };
+const IN_THE_CHAIR = { jitterM: 15, settledM: 3, settleSec: 60, leavingMps: 1 };
 
 /** Where the runner is, in a yard or in a rest. */
 export interface Whereabouts {
@@ -77,8 +77,8 @@ export function settleDoubt(before: Whereabouts, stakes: Stakes): Finding {
 /** Whether a fix of a rest says nothing new. Following each one would be a write a second. */
 export function isStillSeated({ last, doubt }: Whereabouts, fix: DatedFix): boolean {
   if (!last || doubt) return false;
-  const { jitterM, settledM, settleSec } = IN_THE_CHAIR;
-  const mayHaveMoved = reportsWalking(fix) || secondsBetween(last, fix) >= settleSec;
+  const { jitterM, settledM, settleSec, leavingMps } = IN_THE_CHAIR;
+  const mayHaveMoved = (fix.speedMps ?? 0) >= leavingMps || secondsBetween(last, fix) >= settleSec;
   return metresBetween(last, fix) < (mayHaveMoved ? settledM : jitterM);
 }
 

@@ -14,7 +14,7 @@ test('a launch restores the race exactly as it was', async () => {
 
   await race.relaunch();
 
-  expect(race.live()).toEqual({ ...before, launchedAt: race.at('1:00') });
+  expect(race.live()).toEqual({ ...before, trackingSince: race.at('1:00') });
 });
 
 test('after a bell that rang while the app was dead, the yard is timed from that bell', async () => {
@@ -152,4 +152,14 @@ test('a process started for each batch of fixes still warns a runner who stops s
   }
 
   expect(race.heard('stoppedShort')).toEqual(['0:55 stoppedShort by notification']);
+});
+
+test('a finish that only a launch settles is announced', async () => {
+  const race = await startRace();
+  await race.run({ metres: 100, finishingAt: '0:30' });
+  await race.runner.runUntil(race.at('1:10'), 101, 40_000);
+
+  await downUntil(race, '1:40');
+
+  expect(race.playedAt('finish')).toEqual(['1:40']);
 });

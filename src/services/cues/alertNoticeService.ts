@@ -1,5 +1,6 @@
 import { t } from '../../i18n';
 import { currentAlertCue } from '../../race/alerts';
+import { firstGapFor } from '../../race/cues';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
 import { ALERT_CUE_KINDS, type AlertCueKind } from '../../types/cues';
@@ -34,8 +35,9 @@ export function createAlertNoticeService(
     backUp(kind, wasHeard) {
       if (!wasHeard) return ring(kind);
       // A runner who slept through the bell may not be hearing the app at all.
-      if (kind === 'notStarted')
-        clock.wakeAt(clock.now() + AFTER_SOUND_AND_WORDS_MS, () => ring(kind));
+      if (kind !== 'notStarted') return;
+      const afterWordsAt = clock.now() + AFTER_SOUND_AND_WORDS_MS;
+      clock.wakeAt(firstGapFor(kind, raceUnderWay(stores), afterWordsAt), () => ring(kind));
     },
     dismissEnded() {
       for (const kind of ALERT_CUE_KINDS) if (!holds(kind)) notices.dismiss(kind);

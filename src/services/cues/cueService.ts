@@ -45,15 +45,22 @@ export function createCueService(
   const speaker = createSpeaker(devices, ducking);
   const voice = createVoice(devices, stores, ducking);
   const waitingCues = new Set<Cancel>();
-  let lastSoundEndsAt = -Infinity;
+  let busy = { from: 0, until: 0 };
+
+  /** When the sounds that play or wait will have ended. */
+  function quietAt(now: EpochMs): EpochMs {
+    const hasClockSteppedBack = now < busy.from;
+    return hasClockSteppedBack ? now : Math.max(now, busy.until);
+  }
 
   function firstGapAt(kind: PlayedCueKind, now: EpochMs): EpochMs {
-    return firstGapFor(kind, raceUnderWay(stores), Math.max(now, lastSoundEndsAt));
+    return firstGapFor(kind, raceUnderWay(stores), quietAt(now));
   }
 
   function reserve(kind: PlayedCueKind, startAt: EpochMs): void {
-    lastSoundEndsAt = Math.max(lastSoundEndsAt, startAt + CUE_SOUNDS[kind].lengthMs);
-    voice.holdUntil(lastSoundEndsAt);
+    const now = clock.now();
+    busy = { from: now, until: Math.max(quietAt(now), startAt + CUE_SOUNDS[kind].lengthMs) };
+    voice.holdUntil(busy.until);
   }
 
   function vibrate(kind: PlayedCueKind): void {
@@ -87,15 +94,7 @@ export function createCueService(
     waitingCues.add(cancel);
   }
 
-  /** As when a ringing notification has started the process. "Tracking stopped" then says it all. */
-  function tracksNothing(): boolean {
-    return (
-      stores.tracking.getState().status === 'off' && !stores.foreground.getState().inForeground
-    );
-  }
-
   function play(cue: Cue): void {
-    if (isAlertCue(cue) && tracksNothing()) return;
     const now = clock.now();
     const startAt = isTimed(cue) ? now : firstGapAt(cue.kind, now);
     if (startAt === now) void begin(cue);
@@ -103,7 +102,7 @@ export function createCueService(
 
     reserve(cue.kind, startAt);
     if (cue.kind === 'countdown') countBetweenPips(now);
-    else voice.sayAt(lastSoundEndsAt, () => wordsFor(cue));
+    else voice.sayAt(busy.until, () => wordsFor(cue));
   }
 
   function wordsFor(cue: Cue): string | null {

@@ -3,6 +3,7 @@ import { locationProblem, type LocationProblem } from '../../race/readiness';
 import type { Stores } from '../../stores/createStores';
 import { raceUnderWay } from '../../stores/raceStore';
 import type { Devices } from '../../types/devices';
+import type { EpochMs } from '../../types/race';
 import { hasPassed } from '../../utils/time';
 import type { CueService } from '../cues/cueService';
 import type { NoticeService } from '../cues/noticeService';
@@ -17,6 +18,8 @@ export interface LostLocationService {
   check: () => Promise<void>;
   /** Android sends no word when location is switched off or on, so this asks now and then. */
   checkIfDue: () => void;
+  /** Says once that fixes have returned, unless the race's own alert is going to. */
+  tellIfBack: () => void;
   forget: () => void;
 }
 
@@ -33,6 +36,7 @@ export function createLostLocationService(
 ): LostLocationService {
   let checkedAt = -Infinity;
   let told: LocationProblem | null = null;
+  let lossToldAt: EpochMs | null = null;
 
   function tell(problem: LocationProblem | null): void {
     const isNew = problem !== told;
@@ -40,6 +44,7 @@ export function createLostLocationService(
     if (!problem) return notices.dismiss(NOTICE_ID);
     if (!isNew) return;
 
+    lossToldAt = clock.now();
     cues.play([{ kind: 'noGps' }]);
     const body = t(`permissions.problem.${problem}`);
     void notices.show({ id: NOTICE_ID, title: t('permissions.cannotTrack'), body });
@@ -60,6 +65,16 @@ export function createLostLocationService(
       const haveFixesStopped = now - (live.lastUsableFixAt ?? live.createdAt) >= CHECK_EVERY_MS;
       if (haveFixesStopped || told) void check();
     },
-    forget: () => tell(null),
+    tellIfBack() {
+      const live = raceUnderWay(stores);
+      if (live?.alerts.toldAt.noGps) lossToldAt = null;
+      if (lossToldAt === null || told || (live?.lastUsableFixAt ?? 0) <= lossToldAt) return;
+      lossToldAt = null;
+      cues.play([{ kind: 'gpsBack' }]);
+    },
+    forget() {
+      lossToldAt = null;
+      tell(null);
+    },
   };
 }

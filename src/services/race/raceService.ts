@@ -73,7 +73,11 @@ export function createRaceService(
 
   function catchUpNow(fixes: Fix[] = []): void {
     const live = raceUnderWay(stores);
-    if (live) advance(catchUp(live, fixes, clock.now()));
+    if (!live) return;
+    const now = clock.now();
+    // A process that a notification started has no fixes to miss, and so raises no alert.
+    const isIdle = stores.tracking.getState().status === 'off';
+    advance(catchUp(isIdle ? { ...live, trackingSince: now } : live, fixes, now));
   }
 
   function firstBellOf(firstBellAt: EpochMs): FirstBell {

@@ -31,15 +31,19 @@ export function createExportService(
   { database, saves, withWholeRuns }: Storage,
   analytics: AnalyticsService,
 ): ExportService {
-  /** Resolves to the file's address. */
+  /** Resolves to the file's address, or to null if the runner has deleted the run meanwhile. */
   async function writeFile(
     run: Run,
     kind: FileKind,
     fill: (file: OpenFile) => Promise<void>,
-  ): Promise<string> {
+  ): Promise<string | null> {
     const file = files.create(fileNameOf(run, kind));
     try {
       await fill(file);
+      if (!isInHistory(stores, run)) {
+        file.discard();
+        return null;
+      }
       file.close();
     } catch (error) {
       file.discard();
@@ -85,11 +89,12 @@ export function createExportService(
       const unsaved = kind !== 'png' && (await saves.flushRace(run.id));
       if (unsaved) return toasts.show('error', withAdvice(t('runs.unsaved'), unsaved));
 
-      const uri = await withWholeRuns(() => write(onProgress));
-      // The runner may have deleted the run meanwhile.
-      if (!uri || !isInHistory(stores, run)) return;
-      analytics.track({ name: 'runShared', kind });
-      await sharing.share(uri, MIME_TYPES[kind]);
+      await withWholeRuns(async () => {
+        const uri = await write(onProgress);
+        if (!uri) return;
+        analytics.track({ name: 'runShared', kind });
+        await sharing.share(uri, MIME_TYPES[kind]);
+      });
     }
 
     return transferRun(stores, run, 'file', async (onProgress) => {

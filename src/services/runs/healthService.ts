@@ -1,5 +1,6 @@
 import { workoutsOf, workoutYard, type Workout } from '../../companions/workouts';
 import { loadWorkoutRoute, markSavedToHealth } from '../../db/health';
+import { isRaceStored } from '../../db/races';
 import { loadYards } from '../../db/yards';
 import { t } from '../../i18n';
 import type { Stores } from '../../stores/createStores';
@@ -30,6 +31,8 @@ export function createHealthService(
         await health.addYard(workoutYard(run, outline, yard, route));
         onProgress(yard.index / yardCount);
       }
+      const isWhole = await database.run((sql) => isRaceStored(sql, run.id));
+      if (!isWhole) throw new Error('All data was deleted during the save.');
       await health.finish();
     }
   }

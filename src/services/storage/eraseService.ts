@@ -22,7 +22,7 @@ interface Helpers {
 export function createEraseService(
   { databaseFiles, files, phoneInfo, toasts }: Devices,
   stores: Stores,
-  { storage: { database, saves, withWholeRuns }, race, settings }: Helpers,
+  { storage: { database, saves }, race, settings }: Helpers,
 ): EraseService {
   /** Returns a way to undo it. */
   function emptyStores(): () => void {
@@ -49,7 +49,7 @@ export function createEraseService(
     race.close();
     // The stores go first, so that whatever the runner does next belongs to the new database.
     const refillStores = emptyStores();
-    if (await attempt('delete all data', () => saves.supersede(() => withWholeRuns(deleteFiles)))) {
+    if (await attempt('delete all data', () => saves.supersede(deleteFiles))) {
       await settings.save();
       toasts.show('success', t('settings.deleted'));
     } else {

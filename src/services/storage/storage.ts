@@ -12,10 +12,7 @@ export function createStorage(devices: Devices, stores: Stores) {
   return {
     database,
     saves: createSaveService(devices, stores, database),
-    /**
-     * Exports, saves to Health and wipes take turns here, so that none meets half a run. Work here
-     * must not wait for `saves`, which may be waiting for a turn itself.
-     */
+    /** Exports, saves to Health and wipes take turns here, so that none meets half a run. */
     withWholeRuns: createQueue(),
   };
 }

@@ -20,6 +20,9 @@ export function createFileSystem() {
     constructor(...parts) {
       this.uri = uriOf(parts);
     }
+    get exists() {
+      return contents.has(this.uri);
+    }
     create({ overwrite = false } = {}) {
       if (contents.has(this.uri) && !overwrite) throw new Error('The file already exists');
       contents.set(this.uri, []);

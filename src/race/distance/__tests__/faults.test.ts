@@ -156,24 +156,30 @@ describe('a frozen position', () => {
   });
 });
 
-describe.each([1, 5, 20])(
-  'a still phone that hops 40 m every 20 s, a fix every %d s',
-  (everySec) => {
+describe.each([15, 24, 40, 80].flatMap((hopM) => [1, 5, 20].map((everySec) => [hopM, everySec])))(
+  'a still phone that hops %d m every 20 s, a fix every %d s',
+  (hopM, everySec) => {
     const phone = { ...GOOD_PHONE, speed: 'stuck at 0', everySec };
 
     function hopping() {
       const scatter = scatterOf(0.3);
-      const jitter = (sec) => [40 * (Math.floor(sec / 20) % 2), scatter()[1]];
+      const jitter = (sec) => [hopM * (Math.floor(sec / 20) % 2), scatter()[1]];
       return { standSec: 300, jitter };
     }
 
     test('gains one hop at most from the bell', () => {
-      expect(measure(record(phone, [hopping()])).distanceM).toBeLessThan(41);
+      expect(measure(record(phone, [hopping()])).distanceM).toBeLessThan(hopM + 1);
+    });
+
+    test('does not finish a yard with the hop back', () => {
+      const fixes = record(phone, [{ metres: 80, mps: 2 }, hopping()]);
+
+      expect(measure(fixes, { yardDistanceM: 80 + 1.5 * hopM }).finishedAtSec).toBeNull();
     });
 
     test('gains one hop at most in mid-yard', () => {
       expect(measure(record(phone, [{ metres: 80, mps: 2 }, hopping()])).distanceM).toBeLessThan(
-        121,
+        80 + hopM + 2,
       );
     });
   },

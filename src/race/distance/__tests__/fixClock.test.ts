@@ -72,6 +72,30 @@ describe('what is no difference of clocks', () => {
     expect(deliver(deliveries.map(from(200, heldBack)), YARD).finishedAtSec).toBe(299);
   });
 
+  test('one fix that is dated 4 s ahead', () => {
+    const late = oneByOne(finishingAt(302));
+    late[100] = stampedEarlier(-4)(late[100]);
+
+    expect(deliver(late, YARD).finishedAtSec).toBeNull();
+  });
+
+  test('two old batches that come just before the last one', () => {
+    const fixes = finishingAt(297).filter(({ t }) => t <= atSec(297));
+    const batch = (fromSec, toSec, sec) => ({
+      at: atSec(sec),
+      fixes: fixes.filter(({ t }) => t > atSec(fromSec) && t <= atSec(toSec)),
+    });
+    const batches = [
+      batch(-61, 270, 270),
+      batch(280, 290, 290),
+      batch(270, 275, 291),
+      batch(275, 280, 296),
+      batch(290, 297, 297),
+    ];
+
+    expect(deliver(batches, YARD).finishedAtSec).toBe(297);
+  });
+
   test('a cached fix that comes again and again', () => {
     const repeats = [-60, -59, -58, -57].map((sec) => ({
       at: atSec(sec),
@@ -80,6 +104,13 @@ describe('what is no difference of clocks', () => {
 
     expect(deliver(repeats).live.lastUsableFixAt).toBeNull();
   });
+});
+
+test('once a clock that was 4 s slow is put right, a finish after the bell does not count', () => {
+  const slowUntil100 = (delivery) =>
+    delivery.at < atSec(100) ? arrivingLater(-4)(delivery) : delivery;
+
+  expect(deliver(oneByOne(finishingAt(302)).map(slowUntil100), YARD).finishedAtSec).toBeNull();
 });
 
 test('delivery times that vary by under a second change nothing that is stored', () => {

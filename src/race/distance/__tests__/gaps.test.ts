@@ -144,3 +144,12 @@ test('ten minutes of scattered fixes in the chair change its position once a min
 
   expect(new Set(states).size).toBeLessThanOrEqual(10);
 });
+
+test('a lone fix 900 m off, between two long gaps, adds nothing', () => {
+  const run = without(
+    without(record(GOOD_PHONE, [{ metres: 1200, mps: 2 }]), [100, 300]),
+    [301, 400],
+  );
+
+  expect(measure(changed(run, [300, 301], eastBy(900))).distanceM).toBeCloseTo(1200, 0);
+});

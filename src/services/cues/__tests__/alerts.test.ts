@@ -313,3 +313,78 @@ describe('a 3-minute stop past half-way', () => {
     expect(await alertsAfterStopAt(60)).toEqual([]);
   });
 });
+
+test('a runner who dashes 24 m and sits down is told at 15:00', async () => {
+  const race = await startClassic();
+  await race.run({ metres: 24, finishingAt: '0:08' });
+
+  await race.standUntil('15:10');
+
+  expect(race.playedAt('behindPace')).toEqual(['15:00']);
+});
+
+test.each([
+  ['0:02', '1:10'],
+  ['16:40', '26:40'],
+])(
+  'a runner on pace gets no alert when the app, dead from %s, is opened at %s',
+  async (from, to) => {
+    const race = await startClassic();
+    const runUntil = (at) => race.runner.runUntil(at, (2.15 * (at - race.clock.now())) / 1000);
+    await race.waitUntil('0:00');
+    await runUntil(race.at(from));
+    race.kill();
+    await runUntil(race.at(to));
+
+    await race.launch();
+    await runUntil(race.at(to) + 30_000);
+
+    expect(alertsPlayed(race)).toEqual([]);
+  },
+);
+
+test('an app that a notification started calls a sleeping runner once its fixes return', async () => {
+  const race = await startClassic();
+  race.kill();
+  await race.launch({ inForeground: false });
+  await race.waitUntil('12:00');
+
+  await race.standUntil('12:10');
+
+  expect(race.heard('notStarted')).toEqual(['12:00 notStarted by notification']);
+});
+
+test("a call's notification does not ring together with a whistle", async () => {
+  const race = await startRace();
+  race.kill();
+  await race.waitUntil('1:52');
+
+  await race.launch();
+  await race.standUntil('2:01');
+
+  expect(race.heardSince('2:00')).toEqual(['2:00 threeMinutes by audio']);
+});
+
+describe('after the clock has stepped back an hour', () => {
+  let race;
+
+  beforeEach(async () => {
+    race = await startRace({ intervalMin: 60 });
+    await race.run({ metres: 100, finishingAt: '1:00' });
+    race.clock.stepBack(60 * MINUTE_MS);
+  });
+
+  test('a finish still sounds at once', async () => {
+    await race.runner.runUntil(race.at('-58:00'), 101);
+
+    expect(race.phone.log.heard.at(-1)).toMatchObject({ kind: 'finish' });
+  });
+
+  test('lost GPS is still told after a minute', async () => {
+    await race.runner.runUntil(race.at('-58:50'), 20);
+
+    await race.waitUntil('-57:45');
+
+    expect(race.phone.log.heard.at(-1)).toMatchObject({ kind: 'noGps' });
+  });
+});

@@ -155,6 +155,10 @@ describe('location that is switched off and on again, with the phone in a pocket
     expect(race.services.stores.permissions.getState().status.location).toBe('granted');
   });
 
+  test('is said to be back', () => {
+    expect(race.playedAt('gpsBack')).toHaveLength(1);
+  });
+
   test('leaves the lock screen', () => {
     expect(race.noticeIds()).toEqual([]);
   });

@@ -66,6 +66,17 @@ test('its exported file goes too', async () => {
   expect(race.phone.files.contents.size).toBe(0);
 });
 
+test("another run's file stays while its share sheet is open", async () => {
+  const race = await phoneWithRuns([3, 5]);
+  race.devices.sharing.share = () => new Promise(() => {});
+  void race.services.exporter.shareTrack(runsOf(race)[0], 'gpx');
+
+  void deleteOldest(race);
+  await settle();
+
+  expect(race.phone.files.contents.size).toBe(1);
+});
+
 describe('a delete that the app does not live to finish', () => {
   let race;
 
@@ -183,9 +194,9 @@ describe('with a race unsaved on a full disk', () => {
 });
 
 describe.each([
-  ['a delete', deleteOldest],
-  ['"Delete all data"', (race) => race.services.eraser.deleteAllData()],
-])('after %s half-way', (_how, remove) => {
+  ['a delete', deleteOldest, true],
+  ['"Delete all data"', (race) => race.services.eraser.deleteAllData(), false],
+])('after %s half-way', (_how, remove, isSaveCompleted) => {
   async function interrupt(transfer) {
     const race = await phoneWithRuns([9], { platform: 'ios' });
     const pointCount = (await race.rows('track_points')).length;
@@ -211,10 +222,12 @@ describe.each([
     expect(phone.files.contents.size).toBe(0);
   });
 
-  test('Health gets the whole route', async () => {
+  test('Health gets no part of the route without the rest', async () => {
     const { phone, pointCount } = await interrupt(({ health }, run) => health.save(run));
 
-    const [workout] = phone.companions.health.workouts();
-    expect(workout.yards.flatMap(({ route }) => route)).toHaveLength(pointCount);
+    const counts = phone.companions.health
+      .workouts()
+      .map(({ yards }) => yards.flatMap(({ route }) => route).length);
+    expect(counts).toEqual(isSaveCompleted ? [pointCount] : []);
   });
 });

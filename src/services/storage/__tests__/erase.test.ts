@@ -2,6 +2,7 @@ import { fillDisk, folderPerTest } from '../../../../test/builders/disk';
 import { runsOf } from '../../../../test/builders/pastRuns';
 import { aFormat } from '../../../../test/builders/records';
 import { muteWarnings, startRace } from '../../../../test/builders/testRace';
+import { settle } from '../../../../test/fakes/nodeClock';
 
 muteWarnings();
 const folder = folderPerTest();
@@ -75,6 +76,17 @@ test('event ids start again', async () => {
   await race.start(aFormat(), race.at('5:00'));
 
   expect(race.phone.log.uploaded.map(({ id }) => id)).toEqual([1, 2, 1]);
+});
+
+test('it does not wait for a save to Health', async () => {
+  race.devices.health.addYard = () => new Promise(() => {});
+  void race.services.health.save(runsOf(race)[0]);
+  await settle();
+
+  void deleteAllData();
+  await settle();
+
+  expect(await race.rows('races')).toEqual([]);
 });
 
 test('it closes Race over', async () => {
