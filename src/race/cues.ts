@@ -31,10 +31,9 @@ export function nextTimedCueAt(live: LiveRace): EpochMs {
 }
 
 /** The timed cue to play now, if any. An older one has been rung by its notification. */
-export function timedCueToPlay({ race, cuedUntil }: LiveRace, now: EpochMs): TimedCue | null {
+export function timedCueToPlay({ race }: LiveRace, now: EpochMs): TimedCue | null {
   const cue = lastTimedCueBy(race, race.endedAt ?? now);
-  if (!cue || cue.at <= cuedUntil) return null;
-  return now - cue.at <= LATEST_PLAY_MS ? cue : null;
+  return cue && now - cue.at <= LATEST_PLAY_MS ? cue : null;
 }
 
 /** The first instant, from a given one, at which a whole sound fits between the timed cues. */

@@ -40,3 +40,14 @@ test('the voice speaks when the sounds are broken', async () => {
 
   expect(race.spoken()).toContain('Yard 2. Go!');
 });
+
+test('a follower of the race that throws does not stop those after it', async () => {
+  const race = await launchPhone();
+  await race.start(aFormat());
+  await race.waitUntil('0:10');
+  breakDevice(race.services.history);
+
+  await race.quit();
+
+  expect(race.phone.state.isTracking).toBe(false);
+});

@@ -388,3 +388,45 @@ describe('after the clock has stepped back an hour', () => {
     expect(race.phone.log.heard.at(-1)).toMatchObject({ kind: 'noGps' });
   });
 });
+
+test('a rest indoors with no fixes brings no "No GPS" at the bell', async () => {
+  const race = await startClassic();
+  await race.standUntil('-3:30');
+
+  await race.waitUntil('0:50');
+
+  expect(alertsPlayed(race)).toEqual([]);
+});
+
+describe('with GPS lost 50 m short at 1:00', () => {
+  let race;
+
+  beforeEach(async () => {
+    race = await startRace();
+    await race.run({ metres: 150, finishingAt: '1:00' });
+  });
+
+  test('an alert that ends while it waits for a whistle is not played', async () => {
+    await race.waitUntil('2:01');
+
+    await race.standUntil('2:10');
+
+    expect(race.playedAt('noGps')).toEqual([]);
+  });
+
+  test('fixes that return with a finish leave no "GPS is back" for the next yard', async () => {
+    await race.run({ metres: 51, finishingAt: '2:30', deliveredAt: '2:30' });
+
+    await race.standUntil('5:20');
+
+    expect(race.playedAt('gpsBack')).toEqual([]);
+  });
+
+  test('late fixes after the cutoff bring no "GPS is back"', async () => {
+    await race.run({ metres: 40, from: '4:30', finishingAt: '4:50', deliveredAt: '5:10' });
+
+    await race.waitUntil('5:20');
+
+    expect(race.playedAt('gpsBack')).toEqual([]);
+  });
+});

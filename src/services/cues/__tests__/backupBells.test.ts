@@ -191,6 +191,15 @@ describe.each([
     expect(race.heard('bell')).toEqual(['0:02 bell by notification']);
   });
 
+  test('its notification is not cancelled as it rings', async () => {
+    const race = await startRace();
+    race.devices.sounds.load = () => ({ play, release() {} });
+
+    await race.standUntil('0:30');
+
+    expect(race.phone.notifications.cancelledIds).not.toContain('bell-1');
+  });
+
   test('the last bell still rings after the race has ended', async () => {
     const race = await startRace();
     race.devices.sounds.load = () => ({ play, release() {} });

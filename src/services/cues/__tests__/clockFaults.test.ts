@@ -150,3 +150,14 @@ describe('on an iPhone in New York', () => {
     expect(race.heard('bell')).toEqual(['0:00 bell by notification']);
   });
 });
+
+test('a race found to be over at the time of a later whistle does not play it', async () => {
+  const race = await startRace();
+  await race.waitUntil('4:30');
+  race.process.state.losesWakeUps = true;
+  await race.waitUntil('7:00');
+
+  await race.standUntil('7:01');
+
+  expect(race.playedAt('threeMinutes')).toEqual(['-3:00', '2:00']);
+});

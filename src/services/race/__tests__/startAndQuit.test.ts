@@ -173,3 +173,21 @@ describe('just after a first bell whose wake-up has not come', () => {
     expect(race.state()).toBe('running');
   });
 });
+
+test('a race under way cannot be closed', async () => {
+  const race = await startRace();
+
+  race.services.race.close();
+
+  expect(race.live()).not.toBeNull();
+});
+
+test('a quit drops a sound that was waiting for a whistle', async () => {
+  const race = await startRace();
+  await race.run({ metres: 200.5, finishingAt: '1:59' });
+
+  await race.quit();
+  await race.waitUntil('2:30');
+
+  expect(race.heardSince('1:59')).toEqual([]);
+});

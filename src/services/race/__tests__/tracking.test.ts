@@ -93,6 +93,16 @@ describe('tracking that fails to start', () => {
     expect(race.phone.notifications.shown).toMatchObject([NOTICE]);
   });
 
+  test('is not reported if GPS is on already', async () => {
+    const race = await startRace();
+    await race.setForeground(false);
+    jest.spyOn(race.devices.location, 'start').mockRejectedValue(new Error('refused'));
+
+    await race.setForeground(true);
+
+    expect(race.phone.notifications.shown).toEqual([]);
+  });
+
   test('is tried again while the app is open', async () => {
     const race = await launchPhone();
     jest.spyOn(race.devices.location, 'start').mockRejectedValueOnce(new Error('refused'));
@@ -183,4 +193,25 @@ test('a location error names its cause at once', async () => {
   expect(race.phone.notifications.shown).toMatchObject([
     { body: expect.stringContaining("isn't allowed") },
   ]);
+});
+
+test('a launch that finds the race over does not start GPS', async () => {
+  const race = await startRace();
+  race.kill();
+  race.phone.state.isTracking = false;
+  await race.waitUntil('30:00');
+
+  await race.launch();
+
+  expect(race.phone.state.isTracking).toBe(false);
+});
+
+test('with no race, location that is switched off raises no alarm', async () => {
+  const race = await launchPhone();
+  await race.setForeground(false);
+  race.phone.state.permissions.location = 'switchedOff';
+
+  await race.setForeground(true);
+
+  expect(race.phone.log.heard).toEqual([]);
 });

@@ -226,3 +226,25 @@ describe('a gap that ends over the line at 4:59', () => {
     expect(race.yard().distanceM).toBeCloseTo(30);
   });
 });
+
+test('after a rest with no fixes, the next yard is measured from the finish', async () => {
+  const race = await startRace();
+  await race.run({ metres: 200.5, finishingAt: '1:00' });
+  race.phone.state.isTracking = false;
+  await race.run({ metres: 80, from: '5:00', finishingAt: '5:30' });
+
+  race.phone.state.isTracking = true;
+  await race.run({ metres: 20, finishingAt: '5:40' });
+
+  expect(race.yard().distanceM).toBeCloseTo(100, 0);
+});
+
+test('a clock that has stepped back past the bell gives no yard a negative time', async () => {
+  const race = await startRace();
+  await race.run({ metres: 100, finishingAt: '0:30' });
+  race.clock.stepBack(120_000);
+
+  await race.runner.runUntil(race.at('-1:00'), 101);
+
+  expect(race.yard().finishedAt).toBe(race.at('0:00'));
+});
