@@ -49,7 +49,7 @@ export function createRaceEvents({
         () => analytics.trackStart(race),
       ),
 
-    /** A launch has found a race that is still under way. `advanced` comes next. */
+    /** A launch has found a race that was under way. `advanced` comes next. */
     resumed: (fixesThatWokeTheApp: Fix[]) =>
       inTurn(
         () => fixesThatWokeTheApp.length > 0 && tracking.noteFixes(),

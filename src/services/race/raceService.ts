@@ -113,7 +113,7 @@ export function createRaceService(
       const step = resume(stored, fixes, clock.now());
       recorder = createRaceRecorder(storage, stored);
       keep(step);
-      if (!hasEnded(step.live.race)) events.resumed(fixes);
+      events.resumed(fixes);
       announce(step);
     },
     catchUp: catchUpNow,
