@@ -1,6 +1,6 @@
 import type { EpochMs, Yard } from '../types/race';
 import { hasPassed, MINUTE_MS } from '../utils/time';
-import { alertAt, ALERTS, alertsBeginAt, hasFallenSilent, type Alert } from './alerts';
+import { alertAt, ALERTS, alertsBeginAt, hasFallenSilent } from './alerts';
 import { activeYard, NO_ALERTS, type AlertMemory, type LiveRace } from './liveRace';
 import type { Step } from './step';
 
