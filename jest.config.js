@@ -22,6 +22,8 @@ function phoneProject(platform) {
 module.exports = {
   // A cold Babel cache costs the first screen test about a minute.
   testTimeout: 180_000,
+  // A worker would grow to gigabytes, and then take longer to exit than Jest waits.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       displayName: 'node',
