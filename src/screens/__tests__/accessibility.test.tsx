@@ -48,6 +48,14 @@ describe.each(SCREENS)('%s', (_name, open) => {
     expect(Math.min(...sides)).toBe(48);
   });
 
+  test('keeps every string inside a Text, as a phone demands', async () => {
+    await open();
+
+    const views = screen.root.findAll((node) => node.type === 'View');
+    const children = views.flatMap((view) => view.children);
+    expect(children.filter((child) => typeof child === 'string')).toEqual([]);
+  });
+
   test('lets all its text scale, but for the wordmark', async () => {
     await open();
 

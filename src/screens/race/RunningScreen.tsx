@@ -16,7 +16,6 @@ export default function RunningScreen() {
       phaseChip={<Chip icon="walk" tone="orange" text={t('race.yard', { yard })} />}
       main={
         <>
-          {' '}
           <View style={styles.alertSlot}>
             <YardAlert />
           </View>
