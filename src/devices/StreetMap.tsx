@@ -1,10 +1,11 @@
 import Constants from 'expo-constants';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
+import { wrapLongitude } from '../race/distance/geodesic';
 import type { Position } from '../types/race';
 import type { Devices } from '../types/devices';
 import type { RouteProps } from '../types/map';
-import { spanOf, wrapLongitude } from '../utils/plane';
+import { spanOf } from '../utils/plane';
 
 const MARGIN = 1.3;
 const LEAST_DEGREES = 0.001;

@@ -1,12 +1,7 @@
-import { metresBetween } from '../race/distance/geodesic';
+import { metresBetween, wrapLongitude } from '../race/distance/geodesic';
 import type { Position } from '../types/race';
 
 const PROBE_DEGREES = 0.001;
-
-/** From -180 up to 180, so that a step across the date line is a short one. */
-export function wrapLongitude(degrees: number): number {
-  return degrees - 360 * Math.floor((degrees + 180) / 360);
-}
 
 /** Lays positions near an origin out flat, in metres east and north. No verdict depends on it. */
 export function planeAt(origin: Position) {

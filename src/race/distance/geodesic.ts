@@ -20,7 +20,7 @@ export function offsetBetween(from: Position, to: Position): Offset {
   const squash = 1 - ECCENTRICITY_SQUARED * sinLat ** 2;
   const metresPerDegree = (RADIANS_PER_DEGREE * EQUATOR_RADIUS_M) / Math.sqrt(squash);
   return {
-    eastM: degreesEast(from, to) * metresPerDegree * Math.sqrt(1 - sinLat ** 2),
+    eastM: wrapLongitude(to.lon - from.lon) * metresPerDegree * Math.sqrt(1 - sinLat ** 2),
     northM: ((to.lat - from.lat) * metresPerDegree * (1 - ECCENTRICITY_SQUARED)) / squash,
   };
 }
@@ -39,11 +39,11 @@ export function positionOf({ lat, lon }: Position): Position {
 export function partWay(from: Position, to: Position, share: number): Position {
   return {
     lat: from.lat + share * (to.lat - from.lat),
-    lon: from.lon + share * degreesEast(from, to),
+    lon: from.lon + share * wrapLongitude(to.lon - from.lon),
   };
 }
 
-// The short way round, also across the date line.
-function degreesEast(from: Position, to: Position): number {
-  return ((to.lon - from.lon + 540) % 360) - 180;
+/** From -180 up to 180, so that a step across the date line is a short one. */
+export function wrapLongitude(degrees: number): number {
+  return degrees - 360 * Math.floor((degrees + 180) / 360);
 }
