@@ -36,7 +36,7 @@ export function speedMps({ track }: Odometer, now: EpochMs): number | null {
   if (!track) return null;
   const { previous, latest } = track.receiver;
   // Where fixes come rarely, the pace must last until the next one.
-  const staleAfterMs = previous && isGap(previous, latest) ? 2 * STALE_AFTER_MS : STALE_AFTER_MS;
+  const staleAfterMs = isGap(previous, latest) ? 2 * STALE_AFTER_MS : STALE_AFTER_MS;
   if (now - latest.t >= staleAfterMs) return null;
 
   const [oldest, ...later] = track.pace.splits;
