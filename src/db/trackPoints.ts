@@ -47,7 +47,7 @@ export async function loadRoutePoints(sql: SqlConnection, yard: Yard): Promise<R
 
 /** How many different seconds those points have. */
 export async function countRouteSeconds(sql: SqlConnection, yard: Yard): Promise<number> {
-  // As one value, which is far quicker to fetch than a row for each.
+  // As one value, so that SQLite hands over one row and not thousands.
   const [row] = await sql.getAllAsync<{ times: string }>(
     `SELECT json_group_array(t) AS times FROM (SELECT t ${ACCEPTED_POINTS})`,
     [yard.raceId, yard.index],
